@@ -1,0 +1,3 @@
+export function usePasscode() {
+    return { unlock: async () => true, ask: async () => null, ensureSet: async () => false };
+}

@@ -1,0 +1,3 @@
+export function useQuickAdd() {
+    return { canDictate: false };
+}
