@@ -1,0 +1,63 @@
+import { applyChange, changeBetween } from './text_change.js';
+
+const PAUSE_MS = 1000;
+const KEYSTROKES_PER_STEP = 60;
+const MAX_STEPS = 500;
+const MAX_KEPT_LENGTH = 8_000_000;
+
+// A slice keeps the whole text that it was cut from in memory. A copy does not.
+const detached = (change) => JSON.parse(JSON.stringify(change));
+const reversed = (step) => ({ ...step, removed: step.inserted, inserted: step.removed });
+const lengthOf = (step) => step.removed.length + step.inserted.length;
+
+// A run of typing, or of deleting, is one step. A keystroke only notes the newest text; the difference
+// is worked out once, when the run ends.
+export function createUndoHistory(now = Date.now) {
+    const past = [];
+    const future = [];
+    let run = null;
+
+    function endRun() {
+        if (run && run.before !== run.after) {
+            past.push({ field: run.field, ...detached(changeBetween(run.before, run.after)) });
+            let kept = past.reduce((sum, step) => sum + lengthOf(step), 0);
+            while (past.length > MAX_STEPS || (past.length > 1 && kept > MAX_KEPT_LENGTH)) {
+                kept -= lengthOf(past.shift());
+            }
+        }
+        run = null;
+    }
+
+    function record(field, before, after) {
+        const growth = after.length - before.length;
+        const continues =
+            run?.field === field &&
+            run.growth === growth &&
+            Math.abs(growth) === 1 &&
+            run.keystrokes < KEYSTROKES_PER_STEP &&
+            now() - run.at < PAUSE_MS;
+        if (!continues) {
+            endRun();
+            run = { field, before, growth, keystrokes: 0 };
+        }
+        Object.assign(run, { after, at: now(), keystrokes: run.keystrokes + 1 });
+        future.length = 0;
+    }
+
+    function travel(from, to, texts) {
+        endRun();
+        if (from.length === 0) return null;
+        const step = reversed(from.pop());
+        to.push(step);
+        const text = applyChange(texts[step.field], step);
+        return { field: step.field, text, caret: step.start + step.inserted.length };
+    }
+
+    return {
+        record,
+        undo: (texts) => travel(past, future, texts),
+        redo: (texts) => travel(future, past, texts),
+        canUndo: () => run !== null || past.length > 0,
+        canRedo: () => future.length > 0,
+    };
+}
