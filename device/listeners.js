@@ -1,0 +1,10 @@
+export function createListeners() {
+    const listeners = new Set();
+    return {
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => void listeners.delete(listener);
+        },
+        notify: (...values) => [...listeners].forEach((listener) => listener(...values)),
+    };
+}
