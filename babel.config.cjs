@@ -1,0 +1,5 @@
+module.exports = {
+    presets: ['babel-preset-expo'],
+    // Leaves the Paper components that the app doesn't use out of release bundles.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -1,0 +1,75 @@
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier/flat';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const CORE = ['vault', 'sync', 'transfer', 'session'];
+const SCREENS = ['theme', 'components', 'pages', 'navigation'];
+const ENTRY = ['device', 'extensions', 'launch.js'];
+
+// What each part of the project may import, besides itself and packages. Nothing here may import dev/.
+const MAY_IMPORT = {
+    server: [],
+    vault: [],
+    sync: ['vault'],
+    transfer: ['vault'],
+    session: CORE,
+    theme: [...CORE, 'components'],
+    components: [...CORE, 'theme'],
+    pages: [...CORE, 'theme', 'components'],
+    navigation: [...CORE, ...SCREENS],
+    'App.js': [...CORE, ...SCREENS],
+    'launch.js': ['App.js', 'session'],
+    extensions: ['vault', 'theme'],
+    device: ['vault', 'sync', 'extensions'],
+    'index.js': ENTRY,
+    'index.web.js': ENTRY,
+    scripts: [],
+};
+
+const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
+    target,
+    from: [...Object.keys(MAY_IMPORT), 'dev', 'test', 'bench'].filter(
+        (part) => part !== target && !allowed.includes(part),
+    ),
+    message: 'Imports run one way: see MAY_IMPORT in eslint.config.js.',
+}));
+
+const WEAK_RANDOM = {
+    selector: 'Identifier[name=/^getRandomBytes/]',
+    message: 'getRandomBytes falls back to Math.random in development. Use getRandomValues.',
+};
+
+export default defineConfig([
+    globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/']),
+    expo,
+    prettier,
+    {
+        languageOptions: { ecmaVersion: 'latest' },
+        rules: {
+            'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+            'no-restricted-syntax': ['error', WEAK_RANDOM],
+            'no-restricted-globals': ['error', { name: '__DEV__', message: 'Hand it in from dev/ instead.' }],
+        },
+    },
+    {
+        files: CORE.map((folder) => `${folder}/**`),
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    patterns: [
+                        { regex: '^@?(react|expo)\\b', message: 'This folder runs in plain Node too.' },
+                    ],
+                },
+            ],
+        },
+    },
+    {
+        files: ['{server,scripts,dev,test,bench}/**', '**/*.cjs'],
+        languageOptions: { globals: globals.node },
+    },
+    { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
+    // A Playwright fixture hands its value to a function named `use`, which is not React's.
+    { files: ['test/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);
