@@ -1,0 +1,68 @@
+import { storedVaultIds } from '../vault/store/stored_vaults.js';
+import { openVault } from '../vault/vault.js';
+import { keyToJoin, readCloudKeys } from './cloud_keys.js';
+import { keysOf, NO_APP_LOCK, ringFor } from './keyring.js';
+import { appLockOnArrival, cloudJoin } from './move.js';
+
+// A keychain outlives the app on iOS. This mark tells an empty library from storage that was wiped.
+const INSTALLED = 'session/installed';
+
+// A cloud that can't be read now is no harm: a key that shows up later is joined then.
+async function findCloudKeys({ cloud }) {
+    try {
+        return (await cloud?.isSignedIn()) ? await readCloudKeys(cloud) : [];
+    } catch {
+        return [];
+    }
+}
+
+async function firstRing(parts, earlier) {
+    const kept = { sync: earlier?.sync === 'off' ? 'off' : 'auto', barred: earlier?.barred ?? [] };
+    const ring = { ...(await ringFor(parts)), ...kept };
+    const found = kept.sync === 'auto' && keyToJoin(await findCloudKeys(parts), kept.barred);
+    return found && (found.address ?? parts.server.address) ? { ...ring, ...cloudJoin(ring, found) } : ring;
+}
+
+// Takes up the key of a vault that is already stored here.
+export async function recoverWith(parts, keyring, key, fields) {
+    const vault = await openVault(parts, await keysOf(parts, key));
+    try {
+        await keyring.overwrite(async () => ({
+            ...(await ringFor(parts, key)),
+            ...fields,
+            wraps: await appLockOnArrival(keyring, NO_APP_LOCK, vault),
+        }));
+    } finally {
+        await vault.close();
+    }
+}
+
+async function recoverFromCloud(parts, keyring, vaultIds) {
+    const found = (await findCloudKeys(parts)).find(({ vaultId }) => vaultIds.includes(vaultId));
+    if (!found) return null;
+    await recoverWith(parts, keyring, found.key, { createdAt: found.createdAt, address: found.address });
+    return keyring.get();
+}
+
+// Gives this device's keyring, making the first one if need be, or null where stored notes have no key.
+// A keychain error is thrown: it must never be taken for "no key".
+export async function findKeyring(parts, keyring) {
+    const [ring, stored, marks] = await Promise.all([
+        keyring.update(() => null),
+        storedVaultIds(parts),
+        parts.storage.getMany([INSTALLED]),
+    ]);
+    const kept = stored.filter((id) => !ring?.discarded.includes(id));
+    const hasKey = (id) => id === ring?.vaultId || id === ring?.move?.vaultId;
+    if (kept.length > 0 && !kept.some(hasKey)) {
+        const allowed = kept.filter((id) => !ring?.barred.includes(id));
+        return recoverFromCloud(parts, keyring, allowed);
+    }
+
+    if (!ring || (!marks[INSTALLED] && stored.length === 0)) {
+        const refill = ring?.hasSynced && { move: { kind: 'refill', vaultId: ring.vaultId } };
+        await keyring.update(() => refill || firstRing(parts, ring));
+    }
+    if (!marks[INSTALLED]) await parts.storage.setMany({ [INSTALLED]: '1' });
+    return keyring.get();
+}
