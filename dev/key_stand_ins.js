@@ -1,1 +1,48 @@
-export const createKeyStandIns = () => ({});
+import { randomSecret } from '../session/key_wrap.js';
+import { keySwitches } from './key_switches.js';
+
+function createCloud(address) {
+    async function call(path, options) {
+        const response = await fetch(`${address}${path}`, options);
+        if (!response.ok) throw new Error(`The stand-in cloud answered ${response.status}`);
+        return response.json();
+    }
+
+    return {
+        isSignedIn: async () => keySwitches.getState().cloud === 'signed_in',
+        subscribe: keySwitches.subscribe,
+        readAll: () => call(''),
+        write: (name, body) => call(`/${name}`, { method: 'POST', body }),
+    };
+}
+
+function createBiometrics(parts) {
+    const sensor = () => keySwitches.getState().biometrics;
+    const standIn = {
+        isAvailable: async () => sensor() !== 'none',
+        async enroll() {
+            const secret = randomSecret(parts);
+            return sensor() === 'refuse' ? null : { handle: secret, secret };
+        },
+        reveal: async (handle) => ({
+            secret: sensor() === 'accept' ? handle : null,
+            hasChanged: sensor() === 'changed',
+        }),
+    };
+    const chosen = () => (sensor() === 'browser' ? parts.biometrics : standIn);
+
+    return {
+        isAvailable: () => chosen().isAvailable(),
+        enroll: () => chosen().enroll(),
+        reveal: (handle) => chosen().reveal(handle),
+        subscribe: keySwitches.subscribe,
+    };
+}
+
+export function createKeyStandIns(parts, { cloudAddress, account = keySwitches.getState().account }) {
+    const hasCloud = keySwitches.getState().cloud !== 'none';
+    return {
+        cloud: hasCloud ? createCloud(`${cloudAddress}/cloud/${encodeURIComponent(account)}`) : null,
+        biometrics: createBiometrics(parts),
+    };
+}
