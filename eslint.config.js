@@ -48,6 +48,8 @@ export default defineConfig([
         languageOptions: { ecmaVersion: 'latest' },
         rules: {
             'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
             'no-restricted-syntax': ['error', WEAK_RANDOM],
             'no-restricted-globals': ['error', { name: '__DEV__', message: 'Hand it in from dev/ instead.' }],
         },
@@ -68,6 +70,7 @@ export default defineConfig([
     {
         files: ['{server,scripts,dev,test,bench}/**', '**/*.cjs'],
         languageOptions: { globals: globals.node },
+        rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
     },
     { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
     // A Playwright fixture hands its value to a function named `use`, which is not React's.

@@ -28,15 +28,15 @@ export function createLifecycle() {
         change();
         check();
     };
-    const use = () => (usedAt = Date.now());
+    const noteUse = () => (usedAt = Date.now());
     const focus = () => {
         blurredAt = Infinity;
-        use();
+        noteUse();
     };
     const blur = () => (blurredAt = Math.min(blurredAt, Date.now()));
 
-    INPUTS.forEach((type) => window.addEventListener(type, after(use), { capture: true, passive: true }));
-    document.addEventListener('visibilitychange', after(use));
+    INPUTS.forEach((type) => window.addEventListener(type, after(noteUse), { capture: true, passive: true }));
+    document.addEventListener('visibilitychange', after(noteUse));
     window.addEventListener('focus', after(focus));
     window.addEventListener('blur', after(blur));
     setInterval(check, CHECK_MS);
