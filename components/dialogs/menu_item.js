@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { inBrowser } from '../browser.js';
+import Icon from '../icon.js';
+import KeyHint from '../key_hint.js';
+import Text from '../text.js';
+import Touchable from '../touchable.js';
+
+// Phones have no role for a choice within a menu.
+const CHOICE_ROLE = inBrowser ? 'menuitemradio' : 'radio';
+
+export default function MenuItem({ label, icon, danger, checked, shortcut, divided, disabled, onPress }) {
+    return (
+        <>
+            {divided && <Divider bold style={styles.divider} />}
+            <Touchable
+                role={checked === undefined ? 'menuitem' : CHOICE_ROLE}
+                label={label}
+                aria-checked={checked}
+                disabled={disabled}
+                onPress={onPress}
+                style={styles.item}
+            >
+                {icon && <Icon name={icon} size={20} tone={danger ? 'danger' : 'quiet'} />}
+                <Text tone={danger ? 'danger' : 'text'} style={styles.label}>
+                    {label}
+                </Text>
+                {shortcut && <KeyHint name={shortcut} />}
+                {checked && <Icon name="check" size={20} tone="accent" />}
+            </Touchable>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    item: {
+        minHeight: 44,
+        paddingHorizontal: 10,
+        borderRadius: 8,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+    },
+    label: { flex: 1, paddingVertical: 4 },
+    divider: { marginVertical: 4 },
+});

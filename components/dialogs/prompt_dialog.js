@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import Dialog from '../dialog.js';
+import TextField from '../text_field.js';
+import { useSubmit } from './use_submit.js';
+
+export default function PromptDialog({
+    title,
+    message,
+    initial = '',
+    confirmLabel = 'Save',
+    submit,
+    onClose,
+    ...field
+}) {
+    const [text, setText] = useState(initial);
+    const { run, busy, error, clearError } = useSubmit(submit, onClose);
+    return (
+        <Dialog
+            title={title}
+            message={message}
+            onClose={onClose}
+            firm={text !== initial}
+            actions={[
+                { label: 'Cancel', onPress: () => onClose() },
+                { label: confirmLabel, busy, onPress: () => run(text) },
+            ]}
+        >
+            <TextField
+                autoFocus
+                selectTextOnFocus={text === initial}
+                returnKeyType="done"
+                blurOnSubmit={false}
+                value={text}
+                error={error}
+                onChangeText={(typed) => {
+                    setText(typed);
+                    clearError();
+                }}
+                onSubmitEditing={() => run(text)}
+                {...field}
+            />
+        </Dialog>
+    );
+}

@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import Layer from '../components/dialogs/layer.js';
+import ErrorBoundary from '../components/error_boundary.js';
+import { useGo } from '../components/use_go.js';
+
+// A fault in one screen leaves the others, and the way back, working.
+export default function Screen({ style, children }) {
+    const go = useGo();
+    return (
+        <Layer inFront={useIsFocused()} style={[styles.screen, style]}>
+            <ErrorBoundary onBack={go.back}>{children}</ErrorBoundary>
+        </Layer>
+    );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,5 @@
+import { createContext, useContext } from 'react';
+
+export const ThemeContext = createContext(null);
+
+export const useTheme = () => useContext(ThemeContext);
