@@ -16,6 +16,29 @@ export const KEYS = {
     remove: { group: 'Organize', label: 'Delete', keys: ['Delete', 'Mod+Backspace'] },
     undo: { group: 'Organize', label: 'Undo a move or a deletion', keys: ['Mod+Z'] },
 
+    undoTyping: { group: 'Writing', label: 'Undo', keys: ['Mod+Z'], whileTyping: 'only', repeats: true },
+    redoTyping: {
+        group: 'Writing',
+        label: 'Redo',
+        keys: ['Mod+Y', 'Mod+Shift+Z'],
+        whileTyping: 'only',
+        repeats: true,
+    },
+    raiseItem: {
+        group: 'Writing',
+        label: 'Move a to-do up',
+        keys: ['Alt+ArrowUp'],
+        whileTyping: true,
+        repeats: true,
+    },
+    lowerItem: {
+        group: 'Writing',
+        label: 'Move a to-do down',
+        keys: ['Alt+ArrowDown'],
+        whileTyping: true,
+        repeats: true,
+    },
+
     next: { group: 'Lists', label: 'Next item', keys: ['ArrowDown'], repeats: true },
     previous: { group: 'Lists', label: 'Previous item', keys: ['ArrowUp'], repeats: true },
     inward: { group: 'Lists', label: 'Into a folder, or the next tile', keys: ['ArrowRight'], repeats: true },
@@ -72,7 +95,7 @@ export function nameOfKey(event, typing, onMac = ON_MAC) {
     if (!event.key || event.isComposing) return undefined;
     return Object.keys(KEYS).find((name) => {
         const { keys, whileTyping, repeats } = KEYS[name];
-        if ((typing && !whileTyping) || (event.repeat && !repeats)) return false;
+        if ((typing ? !whileTyping : whileTyping === 'only') || (event.repeat && !repeats)) return false;
         return keys.some((chord) => isChord(event, chord, onMac));
     });
 }

@@ -71,14 +71,6 @@ export function createGo({ store, vault, countPanes }) {
             to({ open: [...beneath, openPage(name, params)] }, options);
         },
 
-        // The open note's text now lives under another id. Its editor stays mounted.
-        follow(id) {
-            const open = store
-                .getState()
-                .open.map((page) => (isItem(page) ? { ...page, params: { id } } : page));
-            to({ open }, { replace: true });
-        },
-
         back() {
             const behind = placeBehind(store.getState(), vault);
             if (behind) to(behind);
