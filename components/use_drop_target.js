@@ -1,5 +1,5 @@
 import { useStore } from './app_context.js';
-import { createStore } from './create_store.js';
+import { createStore } from '../session/store.js';
 
 export const ROOT_TARGET = 'root';
 

@@ -24,7 +24,7 @@ export function createGo({ store, vault, countPanes }) {
     // With `replace`, the browser's history gets no new entry.
     function to(change, { replace = false } = {}) {
         const open = change.open ?? store.getState().open;
-        store.setState({ ...change, itemId: open.findLast(isItem)?.params.id ?? null, replace });
+        store.set({ ...change, itemId: open.findLast(isItem)?.params.id ?? null, replace });
     }
 
     function folder(folderId, options) {

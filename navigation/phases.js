@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession, useStore, VaultContext } from '../components/app_context.js';
 import { inBrowser } from '../components/browser.js';
-import { createStore } from '../components/create_store.js';
+import { createStore } from '../session/store.js';
 import ErrorBoundary from '../components/error_boundary.js';
 import SessionScreen from '../pages/linking/session_screen.js';
 import Cover from '../pages/lock/cover.js';
@@ -18,7 +18,7 @@ import Places from './places.js';
 export default function Phases() {
     const { dark } = useTheme();
     const styles = useStyles(makeStyles);
-    const { phase, vault, covered } = useStore(useSession());
+    const { phase, vault, vaultId, covered } = useStore(useSession());
     const [lastPlace] = useState(() => createStore({ vaultId: null }));
     return (
         <View style={styles.app}>
@@ -26,7 +26,7 @@ export default function Phases() {
             <VaultContext value={vault}>
                 <ErrorBoundary key={phase}>
                     {phase === 'open' && (
-                        <Places key={vault.id} lastPlace={lastPlace}>
+                        <Places key={vaultId} vaultId={vaultId} lastPlace={lastPlace}>
                             <Frame>
                                 <Navigator />
                             </Frame>

@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useSession, useVault } from '../components/app_context.js';
 import { inBrowser } from '../components/browser.js';
-import { createStore } from '../components/create_store.js';
+import { createStore } from '../session/store.js';
 import { GoContext } from '../components/use_go.js';
 import { countPanes } from '../components/use_layout.js';
 import { followHistory, readHistory } from './browser_history.js';
 import { createGo, HOME } from './go.js';
 
-function startGo({ vault, settings, lastPlace }) {
-    const resumed = lastPlace.getState().vaultId === vault.id;
-    const store = createStore(resumed ? lastPlace.getState() : { ...HOME, vaultId: vault.id });
+function startGo({ vault, vaultId, settings, lastPlace }) {
+    const resumed = lastPlace.getState().vaultId === vaultId;
+    const store = createStore(resumed ? lastPlace.getState() : { ...HOME, vaultId });
     const go = createGo({ store, vault, countPanes });
     const hasAddress = inBrowser && (window.history.state?.place || window.location.pathname !== '/');
     const { appLock, lastTab } = settings.get();
@@ -19,16 +19,16 @@ function startGo({ vault, settings, lastPlace }) {
 }
 
 // Holds the user's place while the vault is open. `lastPlace` outlives a lock, so that unlocking returns there.
-export default function Places({ lastPlace, children }) {
+export default function Places({ vaultId, lastPlace, children }) {
     const vault = useVault();
     const { settings } = useSession();
-    const [go] = useState(() => startGo({ vault, settings, lastPlace }));
+    const [go] = useState(() => startGo({ vault, vaultId, settings, lastPlace }));
 
     useEffect(() => (inBrowser ? followHistory(go, vault) : undefined), [go, vault]);
     useEffect(() => {
         function remember() {
             const place = go.getState();
-            lastPlace.setState(place);
+            lastPlace.replace(place);
             if (place.tab !== (settings.get().lastTab ?? HOME.tab)) settings.set({ lastTab: place.tab });
         }
         remember();

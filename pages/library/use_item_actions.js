@@ -3,7 +3,7 @@ import { TYPE_NAMES } from '../../components/describe_entry.js';
 import { useDialogs } from '../../components/use_dialogs.js';
 import { useGo } from '../../components/use_go.js';
 import { usePasscode } from '../lock/use_passcode.js';
-import { describeDeletion, nameItems } from './item_wording.js';
+import { describeDeletion, describeDone, nameItems } from './item_wording.js';
 import { usePickFolder } from './use_pick_folder.js';
 
 // What can be done to folders, notes and lists, with the passcode, questions, errors and Undo that go with it.
