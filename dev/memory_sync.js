@@ -1,6 +1,6 @@
 import { EMPTY_SUMMARY, updateSummary } from '../sync/summary.js';
 import { SyncFailure } from '../sync/sync_failure.js';
-import { checkSize } from '../sync/write_size.js';
+import { checkSize } from '../sync/http/write_size.js';
 
 const toIso = (time) => new Date(time).toISOString();
 

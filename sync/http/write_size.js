@@ -1,5 +1,5 @@
-import { LIMITS } from '../vault/limits.js';
-import { SyncFailure } from './sync_failure.js';
+import { LIMITS } from '../../vault/limits.js';
+import { SyncFailure } from '../sync_failure.js';
 
 const MAX_CIPHER_LENGTH = Math.ceil(LIMITS.sealedSize / 3) * 4;
 
