@@ -39,10 +39,13 @@ function createBiometrics(parts) {
     };
 }
 
-export function createKeyStandIns(parts, { cloudAddress, account = keySwitches.getState().account }) {
-    const hasCloud = keySwitches.getState().cloud !== 'none';
+export function createKeyStandIns(parts, { cloudAddress }) {
+    const { account, cloud } = keySwitches.getState();
+    // In the workbench's frame the app plays a phone, whose watch and voice shortcuts work behind the lock.
+    const playsPhone = window.parent !== window;
     return {
-        cloud: hasCloud ? createCloud(`${cloudAddress}/cloud/${encodeURIComponent(account)}`) : null,
+        keychain: { ...parts.keychain, isGuarded: playsPhone },
+        cloud: cloud !== 'none' ? createCloud(`${cloudAddress}/cloud/${encodeURIComponent(account)}`) : null,
         biometrics: createBiometrics(parts),
     };
 }

@@ -63,7 +63,7 @@ export function createCloudFollower({ parts, state, keyring, account, opener }) 
         lastPhase = state.getState().phase;
         look();
     });
-    const subscriptions = [cloud?.subscribe(() => look()), lifecycle.subscribe(() => look())];
+    const subscriptions = [cloud?.subscribe?.(() => look()), lifecycle.subscribe(() => look())];
 
     return {
         readAccount,

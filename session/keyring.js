@@ -83,6 +83,7 @@ export function createKeyring(parts) {
     return {
         get: store.getState,
         subscribe: store.subscribe,
+        load: () => publish(read),
         // `change` gets what is stored now (null when nothing is), and returns the fields to write, if any.
         update: (change) =>
             publish(async () => {

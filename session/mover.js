@@ -17,7 +17,7 @@ export function createMover({ parts, state, keyring, onEnd }) {
         const report = (step, progress) => show({ step, progress });
 
         async function work() {
-            const ring = await keyring.update(() => null);
+            const ring = await keyring.load();
             if (ring?.move && ring.keys) await runMove({ parts, keyring, ring, signal, report });
         }
 

@@ -1,8 +1,7 @@
-import { eraseVault, storedVaultIds } from '../vault/store/stored_vaults.js';
 import { createTurns } from '../vault/turns.js';
 import { openVault } from '../vault/vault.js';
 import { KEYRING, keysOf } from './keyring.js';
-import { findKeyring } from './launch.js';
+import { findKeyring, tidyStorage } from './launch.js';
 import { createMover } from './mover.js';
 
 // Brings this window in line with the keyring. Joining, erasing and unlocking all write the keyring and then
@@ -23,13 +22,13 @@ export function createOpener({ parts, state, keyring, settings, lockout, sync })
         await vault?.close();
     }
 
-    async function tidy({ discarded, erasing }) {
-        const stored = discarded.length > 0 ? await storedVaultIds(parts) : [];
-        for (const id of stored.filter((each) => discarded.includes(each))) await eraseVault(parts, id);
-        if (!erasing) return;
-        await Promise.all([settings.reset(), lockout.reset()]);
-        await keyring.update(() => ({ erasing: false }));
-    }
+    // While the keyring is held, no other window can start to rejoin a vault that is being erased.
+    const tidy = () =>
+        keyring.update(async (ring) => {
+            if (ring.erasing) await Promise.all([settings.reset(), lockout.reset()]);
+            await tidyStorage(parts, ring);
+            return ring.erasing && { erasing: false };
+        });
 
     async function open(ring) {
         const keys = await keysOf(parts, ring.keys.current);
@@ -40,18 +39,19 @@ export function createOpener({ parts, state, keyring, settings, lockout, sync })
 
     async function reconcile() {
         const finding = acrossWindows(() => findKeyring(parts, keyring));
-        const [ring] = await Promise.all([finding, settings.load(), preparations]);
+        const [{ ring, isTidy }] = await Promise.all([finding, settings.load(), preparations]);
         if (!ring) return closeVault({ phase: 'recovery' });
         if (!ring.wraps || !ring.keys) isAdmitted = false;
         if (!ring.move) await mover.stop();
 
-        const { vaultId } = state.getState();
+        const before = state.getState();
         if (ring.move && ring.keys) {
-            await closeVault({ phase: 'joining', move: state.getState().move ?? { kind: ring.move.kind } });
+            await closeVault({ phase: 'joining', move: before.move ?? { kind: ring.move.kind } });
             return mover.start();
         }
-        if (vaultId && (ring.move || vaultId !== ring.vaultId)) await closeVault({ phase: 'opening' });
-        await tidy(ring);
+        const hasLeft = before.vault && (ring.move || before.vaultId !== ring.vaultId);
+        if (hasLeft) await closeVault({ phase: 'opening' });
+        if (hasLeft || before.move || ring.erasing || !isTidy) await tidy();
 
         const vault = state.getState().vault ?? (ring.keys && (await open(ring)));
         const phase = ring.wraps && !isAdmitted ? 'locked' : 'open';

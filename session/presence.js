@@ -6,9 +6,9 @@ const PROMPT_GRACE_MS = 120_000;
 const RETURN_FROM_PROMPT_MS = 2000;
 
 // The monotonic clock stops while a device sleeps, and the date can be set back, so the longer one counts.
-function startStopwatch() {
+function startStopwatch(lateMs = 0) {
     const [date, ticks] = [Date.now(), performance.now()];
-    return () => Math.max(Math.abs(Date.now() - date), performance.now() - ticks);
+    return () => lateMs + Math.max(Math.abs(Date.now() - date), performance.now() - ticks);
 }
 
 // What happens as the user leaves and returns: saving, the cover, the end of unlocks, and the app lock.
@@ -59,12 +59,11 @@ export function createPresence({ parts, state, keyring, lockApp }) {
             );
     }
 
-    function followLifecycle() {
-        const now = lifecycle.state();
+    function followLifecycle(now, { lateMs }) {
         if (now !== 'active') vault()?.flushDrafts();
         if (now === 'background' && !absence) {
             const graceMs = Math.max(0, ...[...prompts].map((elapsed) => PROMPT_GRACE_MS - elapsed()));
-            absence = { elapsed: startStopwatch(), graceMs };
+            absence = { elapsed: startStopwatch(lateMs), graceMs };
         }
         reviewAbsence();
         if (now === 'active') {
