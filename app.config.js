@@ -18,7 +18,7 @@ export default {
         package: ID,
         adaptiveIcon: {
             foregroundImage: './assets/adaptive_icon.png',
-            monochromeImage: './assets/adaptive_icon.png',
+            monochromeImage: './assets/monochrome_icon.png',
             backgroundColor: PAGE.dark,
         },
         // Libraries and Expo's template declare these for features that Foldaway doesn't use.
