@@ -6,6 +6,21 @@ html {
     -webkit-font-smoothing: antialiased;
 }
 
+html,
+body,
+#root {
+    height: 100%;
+}
+
+body {
+    margin: 0;
+    overflow: hidden;
+}
+
+#root {
+    display: flex;
+}
+
 .unusable-browser {
     max-width: 420px;
     margin: auto;

@@ -19,9 +19,9 @@ export function createUpdates() {
     }
 
     workbox.addEventListener('waiting', () => found('waiting'));
-    workbox.addEventListener('controlling', () => {
+    workbox.addEventListener('controlling', ({ isUpdate }) => {
         if (isApplying) location.reload();
-        else if (newVersion) found('taken by another window');
+        else if (isUpdate || newVersion) found('taken by another window');
     });
 
     // Either call fails only while the server can't be reached, and is made again later.
