@@ -20,7 +20,7 @@ const MAY_IMPORT = {
     navigation: [...CORE, ...SCREENS],
     'App.js': [...CORE, ...SCREENS],
     'launch.js': ['App.js', 'session'],
-    extensions: ['vault', 'theme'],
+    extensions: ['vault', 'session', 'theme'],
     device: ['vault', 'sync', 'extensions'],
     'index.js': ENTRY,
     'index.web.js': ENTRY,
