@@ -7,9 +7,9 @@ const SHAPE = /^Foldaway 1 ([A-Za-z0-9+/]{43}=) (\S+)$/;
 
 export const writeLinkCode = (key, address) => `Foldaway 1 ${key} ${address}`;
 
-export function readLinkCode(parts, text) {
+export async function readLinkCode(parts, text) {
     const [, key, address] = SHAPE.exec(text) ?? [];
     if (!key)
         throw new Refusal('bad_code', "That isn't a Foldaway code. Find it under Settings › Link a device.");
-    return { phrase: keyToPhrase(parts.codec.fromBase64(key)), address: cleanAddress(parts, address) };
+    return { phrase: await keyToPhrase(parts.codec.fromBase64(key)), address: cleanAddress(parts, address) };
 }

@@ -12,12 +12,18 @@ import { addressOf, cleanAddress } from './server_address.js';
 // `proof` comes from the passcode check, and is needed wherever a passcode is set.
 export function createLinking({ parts, state, keyring, account, passcodes, sync, opener, cloudFollower }) {
     const currentAddress = () => addressOf(parts, keyring.get());
-    const readPhrase = (phrase) => parts.codec.toBase64(phraseToKey(phrase));
+    const readPhrase = async (phrase) => parts.codec.toBase64(await phraseToKey(phrase));
 
     async function hasSpace(address, key) {
         const { token } = await keysOf(parts, key);
-        const { until } = await parts.connect({ address, token }).pull(new Date().toISOString());
-        return until !== null;
+        try {
+            const { until } = await parts.connect({ address, token }).pull(new Date().toISOString());
+            return until !== null;
+        } catch (cause) {
+            if (cause.kind === 'closed')
+                throw new Refusal('bad_phrase', 'This phrase was replaced. Use the new one.');
+            throw cause.kind ? new Refusal('bad_address', cause.message, { cause }) : cause;
+        }
     }
 
     async function startMove(proof, change) {
@@ -53,7 +59,7 @@ export function createLinking({ parts, state, keyring, account, passcodes, sync,
             if (sync.getState().mode === 'on') await ensureSpace();
             const key = keyring.get().keys.current;
             return {
-                phrase: keyToPhrase(parts.codec.fromBase64(key)),
+                phrase: await keyToPhrase(parts.codec.fromBase64(key)),
                 code: writeLinkCode(key, currentAddress()),
             };
         },
@@ -74,14 +80,10 @@ export function createLinking({ parts, state, keyring, account, passcodes, sync,
         },
 
         // Checks a phrase, and that the server holds something for it. What it gives is for join().
-        async findLibrary(phrase, addressText) {
-            const key = readPhrase(phrase);
-            const address = addressText === undefined ? currentAddress() : cleanAddress(parts, addressText);
-            const exists = await hasSpace(address, key).catch((error) => {
-                if (error.kind !== 'closed') throw error;
-                throw new Refusal('bad_phrase', 'This phrase was replaced. Use the new one.');
-            });
-            if (!exists) {
+        async findLibrary(phrase, addressText = currentAddress()) {
+            const key = await readPhrase(phrase);
+            const address = cleanAddress(parts, addressText);
+            if (!(await hasSpace(address, key))) {
                 const message =
                     'The server holds nothing for this phrase. Check that your other device has synced.';
                 throw new Refusal('bad_phrase', message);
@@ -111,7 +113,7 @@ export function createLinking({ parts, state, keyring, account, passcodes, sync,
         },
 
         async recover(phrase) {
-            const key = readPhrase(phrase);
+            const key = await readPhrase(phrase);
             if (!(await storedVaultIds(parts)).includes((await keysOf(parts, key)).id)) {
                 throw new Refusal('bad_phrase', "This phrase isn't the one for the notes on this device");
             }

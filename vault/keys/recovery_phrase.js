@@ -1,10 +1,11 @@
-import { entropyToMnemonic, mnemonicToEntropy, validateMnemonic } from '@scure/bip39';
-import { wordlist } from '@scure/bip39/wordlists/english.js';
 import { Refusal } from '../refusal.js';
 
 export const PHRASE_WORDS = 24;
 
 const LONGEST_QUOTE = 20;
+
+// The word list is seldom needed, so a first visit doesn't download it.
+const loadBip39 = () => import('./bip39.js');
 
 // Whatever isn't a letter only separates words, so numbering, commas and line breaks are all accepted.
 export function splitPhrase(text) {
@@ -12,9 +13,13 @@ export function splitPhrase(text) {
     return plain.match(/\p{L}+/gu) ?? [];
 }
 
-export const keyToPhrase = (vaultKey) => entropyToMnemonic(vaultKey, wordlist);
+export async function keyToPhrase(vaultKey) {
+    const { entropyToMnemonic, wordlist } = await loadBip39();
+    return entropyToMnemonic(vaultKey, wordlist);
+}
 
-export function phraseToKey(text) {
+export async function phraseToKey(text) {
+    const { mnemonicToEntropy, validateMnemonic, wordlist } = await loadBip39();
     const words = splitPhrase(text);
     const refuse = (message) => new Refusal('bad_phrase', message);
     if (words.length === 0) throw refuse(`Enter the ${PHRASE_WORDS} words of your recovery phrase`);
