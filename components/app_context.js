@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useContext, useState, useSyncExternalStore } from 'react';
 
 export const PartsContext = createContext(null);
 export const SessionContext = createContext(null);
@@ -32,20 +32,22 @@ function isAlike(a, b) {
     return keys.length === Object.keys(b).length && keys.every((key) => a[key] === b[key]);
 }
 
-function readOncePerVersion(vault, select) {
-    let version, value;
-    return () => {
-        if (version !== vault.version()) {
-            version = vault.version();
-            const next = select(vault);
-            if (!isAlike(value, next)) value = next;
+function createReader() {
+    let last = {};
+    return (vault, select) => {
+        const version = vault.version();
+        if (last.vault !== vault || last.select !== select || last.version !== version) {
+            const value = select(vault);
+            last = { vault, select, version, value: isAlike(last.value, value) ? last.value : value };
         }
-        return value;
+        return last.value;
     };
 }
 
-// Renders again only when the selected value changes. `select` may build a new array or object.
+// Renders again only when the selected value changes. `select` may build a new array or object: while its
+// members are the same, the earlier one is kept.
 export function useVaultValue(select) {
     const vault = useVault();
-    return useSubscription(vault, readOncePerVersion(vault, select));
+    const [read] = useState(createReader);
+    return useSubscription(vault, () => read(vault, select));
 }

@@ -57,6 +57,7 @@ export function createGo({ store, vault, countPanes }) {
         folder,
         item,
         tab: (tab) => to({ tab, open: [] }),
+        up: () => folder(folderAbove(vault, store.getState().folderId)),
 
         newNote(folderId = null, { prefill } = {}) {
             const page = openPage('Note', { id: vault.newId(), folderId, isNew: true, prefill });

@@ -1,17 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useLayoutEffect, useMemo, useState } from 'react';
-import { useVault } from '../components/app_context.js';
+import { StyleSheet } from 'react-native';
+import { useParts, useVault } from '../components/app_context.js';
 import { useGo } from '../components/use_go.js';
 import { useLayout } from '../components/use_layout.js';
 import Commands from '../pages/commands/commands.js';
+import DragGhost from '../pages/library/drag_ghost.js';
 import LinkHandler from '../pages/links/link_handler.js';
 import Sidebar from '../pages/sidebar/sidebar.js';
 import { useTheme } from '../theme/use_theme.js';
+import AppKeys from './app_keys.js';
 import { placeBehind, TABS } from './go.js';
 import { frontKey, navigatorState } from './navigator_state.js';
 import TabBar from './tab_bar.js';
 import TabPanes from './tab_panes.js';
+import UpdateNotice from './update_notice.js';
 
 const Tabs = createBottomTabNavigator();
 
@@ -33,6 +37,7 @@ export default function Navigator() {
     const go = useGo();
     const vault = useVault();
     const theme = useTheme();
+    const { updates } = useParts();
     const { panes } = useLayout();
     const container = useNavigationContainerRef();
     const [initialState] = useState(() => navigatorState(go.getState(), vault));
@@ -55,6 +60,7 @@ export default function Navigator() {
             ref={container}
             theme={useMemo(() => navigationTheme(theme), [theme])}
             initialState={initialState}
+            // The window's title never changes: browsers write titles to their history, unsealed.
             documentTitle={{ enabled: false }}
             onReady={() => setReady(true)}
             onStateChange={noticeBack}
@@ -67,8 +73,13 @@ export default function Navigator() {
                     <Tabs.Screen key={name} name={name} component={TabPanes} />
                 ))}
             </Tabs.Navigator>
+            {updates && <UpdateNotice style={styles.notice} />}
+            <DragGhost />
+            <AppKeys />
             <Commands />
             <LinkHandler />
         </NavigationContainer>
     );
 }
+
+const styles = StyleSheet.create({ notice: { margin: 8 } });

@@ -15,7 +15,7 @@ const MARGIN = 8;
 function placeMenu({ x, y, width = 0, height = 0 }, wanted, screen, insets) {
     const left = Math.max(MARGIN, Math.min(width ? x + width - WIDTH : x, screen.width - WIDTH - MARGIN));
     const [ceiling, floor] = [insets.top + MARGIN, screen.height - insets.bottom - MARGIN];
-    const top = y + height;
+    const top = Math.max(y + height, ceiling);
     if (top + wanted <= floor) return { left, top, maxHeight: floor - top };
     const foot = y - MARGIN - wanted >= ceiling ? y - MARGIN : floor;
     return { left, bottom: screen.height - foot, maxHeight: foot - ceiling };
@@ -40,8 +40,13 @@ export default function Menu({ label, items, anchor, onClose }) {
                 style={[styles.menu, placeMenu(anchor, wanted, screen, insets)]}
             >
                 <ScrollView contentContainerStyle={styles.items}>
-                    {shown.map((item) => (
-                        <MenuItem key={item.label} {...item} onPress={() => onClose(item)} />
+                    {shown.map((item, index) => (
+                        <MenuItem
+                            key={item.label}
+                            {...item}
+                            divided={item.divided && index > 0}
+                            onPress={() => onClose(item)}
+                        />
                     ))}
                 </ScrollView>
             </View>

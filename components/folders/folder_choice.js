@@ -8,12 +8,7 @@ export default function FolderChoice({ id, onPress }) {
     const folder = useVaultValue((vault) => vault.entry(id));
     if (!folder) return null;
     return (
-        <Touchable
-            label={folder.title}
-            dataSet={{ folderChoice: id }}
-            onPress={() => onPress(id)}
-            style={styles.row}
-        >
+        <Touchable label={folder.title} dataSet={{ row: id }} onPress={() => onPress(id)} style={styles.row}>
             <Icon name="folder" tone="accent" />
             <Text numberOfLines={1} style={styles.name}>
                 {folder.title}

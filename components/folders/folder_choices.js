@@ -2,14 +2,14 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeys } from '../use_keys.js';
-import { focusRow } from '../focus_row.js';
+import { focusedRow, focusRow } from '../focus_row.js';
 import FolderChoice from './folder_choice.js';
 
 export default function FolderChoices({ ids, onPress, style, ...rest }) {
     const list = useRef(null);
     const step = (by) => {
-        const index = ids.indexOf(document.activeElement.dataset.folderChoice) + by;
-        if (ids[index]) focusRow(list.current, index, `[data-folder-choice="${ids[index]}"]`);
+        const index = ids.indexOf(focusedRow()) + by;
+        if (ids[index]) focusRow(list.current, index, ids[index]);
     };
     useKeys({ next: () => step(1), previous: () => step(-1) });
     return (

@@ -1,3 +1,14 @@
+import EmptyState from '../../components/empty_state.js';
+import ItemBrowser from '../library/item_browser.js';
+
 export default function Favorites() {
-    return null;
+    return (
+        <ItemBrowser
+            title="Favorites"
+            readIds={(vault) => vault.favorites()}
+            view="favoritesView"
+            usualView="tiles"
+            empty={<EmptyState icon="star-outline" message="Star a note to pin it here" />}
+        />
+    );
 }
