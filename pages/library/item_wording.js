@@ -16,7 +16,8 @@ export function describeDone(entries, verb) {
     return `${what[0].toUpperCase()}${what.slice(1)} ${verb}`;
 }
 
-export function describeDeletion({ folders, notes, lists }, several) {
+// "2 folders, 3 notes and 1 to-do list", or undefined when there are none.
+export function describeCounts({ folders, notes, lists }) {
     const counts = [
         [folders, 'folder'],
         [notes, 'note'],
@@ -25,9 +26,13 @@ export function describeDeletion({ folders, notes, lists }, several) {
         .filter(([count]) => count > 0)
         .map(([count, noun]) => countOf(count, noun));
     const last = counts.pop();
-    const contents = counts.length > 0 ? `${counts.join(', ')} and ${last}` : last;
-    const inside = contents ? `This also deletes the ${contents} inside. ` : 'There is nothing inside. ';
-    return `${inside}You can restore ${several ? 'them' : 'it'} from Recently deleted for ${LIMITS.daysUntilPurge} days.`;
+    return counts.length > 0 ? `${counts.join(', ')} and ${last}` : last;
+}
+
+export function describeDeletion(counts, several) {
+    const contents = describeCounts(counts);
+    const inside = contents ? `This also deletes the ${contents} inside.` : 'There is nothing inside.';
+    return `${inside} You can restore ${several ? 'them' : 'it'} from Recently deleted for ${LIMITS.daysUntilPurge} days.`;
 }
 
 export function describeContents({ type, isLocked, preview, hasPhoto, count, doneCount }) {
