@@ -1,0 +1,101 @@
+import { purgeRows } from '../library/deleting.js';
+import { reconcile } from '../records/conflicts.js';
+import { isSame } from '../records/merge.js';
+import { guardOn, isDeleted, isPurged, valueOf } from '../records/record.js';
+import { inTravelOrder, slices } from '../store/batches.js';
+
+const TYPICAL_PHOTO_SIZE = 1_000_000;
+
+// Whole records, past the lock gate: for backups and for moving into another vault, where the locks go along.
+export function createWholeRecords(core) {
+    const { store, ledger, history, photoStore, now } = core;
+
+    async function* readAll() {
+        const sizeOf = (row) => (row.type === 'photo' && !row.purged ? TYPICAL_PHOTO_SIZE : row.size);
+        for (const rows of slices(inTravelOrder(store.rows().values()), sizeOf)) {
+            const records = (await store.read(rows.map((row) => row.id))).filter(Boolean);
+            yield Promise.all(
+                records.map(async (record) => {
+                    const bytes = record.type === 'photo' && (await photoStore.read(record.id));
+                    return bytes ? { record, bytes } : { record };
+                }),
+            );
+        }
+    }
+
+    function revive(edit, here, saved) {
+        if (!isPurged(here)) return edit.write(here, { restoredAt: now() });
+        const names = Object.keys(saved.fields).filter((name) => name !== 'released');
+        edit.write(
+            here,
+            Object.fromEntries(names.map((name) => [name, valueOf(saved, name)])),
+            guardOn(saved),
+        );
+    }
+
+    async function absorb(batch, options = {}) {
+        for (const slice of slices(new Map(batch.map((each) => [each.record.id, each])).values())) {
+            for (const { record, bytes } of slice) {
+                const isWanted = options.revive || !store.rows().get(record.id)?.purged;
+                if (bytes && isWanted) await photoStore.put(record.id, bytes);
+            }
+            await ledger.transact(async (edit) => {
+                await edit.takeIn(slice.map(({ record }) => ({ record })));
+                const live = options.revive ? slice.filter(({ record }) => !isDeleted(record)) : [];
+                const merged = await edit.read(live.map(({ record }) => record.id));
+                live.forEach(({ record }, at) => isDeleted(merged[at]) && revive(edit, merged[at], record));
+            });
+        }
+    }
+
+    async function holds(batch) {
+        const held = await store.read(batch.map(({ record }) => record.id));
+        const photoIds = await photoStore.storedIds();
+        return batch.every(({ record, bytes }, at) => {
+            const hasRecord = held[at] && isSame(reconcile(held[at], record).record, held[at]);
+            return hasRecord && (!bytes || isPurged(held[at]) || photoIds.has(record.id));
+        });
+    }
+
+    const adoptHistories = (noteIds, histories) =>
+        store.transact(async (change) => {
+            const own = await history.readMany(noteIds);
+            noteIds.forEach((id, at) => {
+                const isWanted = own[at].length === 0 && !store.rows().get(id).purged;
+                if (isWanted && histories[at].length > 0) history.put(change, id, histories[at]);
+            });
+        });
+
+    async function copyInto(other, { onProgress } = {}) {
+        let done = 0;
+        for await (const batch of readAll()) {
+            await other.records.absorb(batch);
+            const noteIds = batch
+                .filter(({ record }) => record.type === 'note')
+                .map(({ record }) => record.id);
+            await other.records.adoptHistories(noteIds, await history.readMany(noteIds));
+            done += batch.length;
+            onProgress?.({ done, total: store.rows().size });
+        }
+    }
+
+    async function isContainedIn(other) {
+        for await (const batch of readAll()) if (!(await other.records.holds(batch))) return false;
+        return true;
+    }
+
+    return {
+        readAll,
+        absorb,
+        holds,
+        adoptHistories,
+        copyInto,
+        isContainedIn,
+        count: () => store.rows().size,
+        purgeEverything: () =>
+            purgeRows(
+                core,
+                [...store.rows().values()].filter((row) => row.type !== 'security'),
+            ),
+    };
+}

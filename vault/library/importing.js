@@ -1,0 +1,87 @@
+import { generateNKeysBetween } from 'fractional-indexing';
+import { namesUnder, passcodeIdsIn, writeSecurity } from '../locks/security.js';
+import { derivedId } from '../records/ids.js';
+import { union } from '../records/lock_sets.js';
+import { emptyRecord, withDeletion, withValues } from '../records/record.js';
+import { checkedBody, checkedItemText, checkedTitle } from '../records/text.js';
+import { slices } from '../store/batches.js';
+import { checkPhotoSize, photoValues } from './photos.js';
+
+const IMPORT_SALT = 'importSalt/';
+
+// Adding reveals nothing, so a long import goes on after its destination has locked again.
+export function createImporting({ store, tree, ledger, photoStore, codec, now, newId }) {
+    const isPresent = (id) => store.rows().has(id) && !store.rows().get(id).purged;
+
+    // Ids made from content alone would let the server confirm a guess at the text. A joined vault has two salts.
+    async function importIds() {
+        if (namesUnder(store, IMPORT_SALT).length === 0)
+            await writeSecurity(ledger, { [IMPORT_SALT + newId()]: true });
+        const salts = namesUnder(store, IMPORT_SALT);
+        return (fingerprint) => {
+            const ids = salts.map((salt) => derivedId(`${salt}/${fingerprint}`));
+            return ids.find(isPresent) ?? ids[0];
+        };
+    }
+
+    function planFor(thing) {
+        const { id, type, trashed, photo, items = [] } = thing;
+        const editedAt = thing.editedAt ?? thing.createdAt ?? now();
+        const title = checkedTitle[type](thing.title ?? '');
+        const values = {
+            parent: thing.parentId ?? null,
+            title,
+            createdAt: thing.createdAt ?? editedAt,
+            editedAt,
+        };
+        if (thing.favorite) values.favorite = true;
+        if (thing.locked && passcodeIdsIn(store).length > 0) values.lock = passcodeIdsIn(store).slice(0, 1);
+        if (type === 'note') values.body = checkedBody(thing.body ?? '', codec);
+        const plan = [{ id, type, values, trashed }];
+        if (photo) {
+            checkPhotoSize(photo);
+            values.photo = newId();
+            plan.push({
+                id: values.photo,
+                type: 'photo',
+                values: photoValues(id, photo, now()),
+                bytes: photo.bytes,
+            });
+        }
+        generateNKeysBetween(null, null, items.length).forEach((position, at) => {
+            const { text, done = false } = items[at];
+            const item = { parent: id, text: checkedItemText(text), done, position, editedAt };
+            plan.push({ id: derivedId(`${id}/${at}`), type: 'item', values: item, trashed });
+        });
+        return plan;
+    }
+
+    const commit = (plans, batch) =>
+        ledger.transact(async (edit) => {
+            const purged = await edit.read(plans.map((plan) => plan.id));
+            const locks = new Map();
+            plans.forEach(({ id, type, values, trashed }, at) => {
+                const above = locks.get(values.parent) ?? tree.locksOver(tree.row(values.parent));
+                locks.set(id, union(above, values.lock));
+                const known = purged[at] ?? emptyRecord(id, type);
+                const stamp = ledger.stampFor(known);
+                const afresh = purged[at] ? { lock: null, favorite: false, ...values } : values;
+                const record = withValues(known, afresh, stamp, locks.get(id));
+                edit.replace(null, trashed ? withDeletion(record, { stamp, at: now(), batch }) : record);
+            });
+        });
+
+    async function importBatch(things) {
+        const added = [...new Map(things.map((thing) => [thing.id, thing])).values()].filter(
+            ({ id }) => !isPresent(id),
+        );
+        const batch = newId().slice(0, 8);
+        for (const plans of slices(added.flatMap(planFor), ({ values }) => values.body?.length ?? 0)) {
+            for (const { id, bytes } of plans) if (bytes) await photoStore.put(id, bytes);
+            await commit(plans, batch);
+        }
+        return added.map((thing) => thing.id);
+    }
+
+    return { importIds, importBatch };
+}
