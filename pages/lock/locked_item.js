@@ -7,7 +7,7 @@ import { useLayout } from '../../components/use_layout.js';
 import ForgotPasscode from './forgot_passcode.js';
 import LockLayout from './lock_layout.js';
 import PasscodePad from './passcode_pad.js';
-import { openLocks, proofOf } from './proofs.js';
+import { needsOtherPasscode, proofOf } from './proofs.js';
 
 // The pad, in the place of a locked folder, note or list. It names nothing, as the app switcher may show it.
 export default function LockedItem({ id }) {
@@ -21,16 +21,18 @@ export default function LockedItem({ id }) {
     );
     const heading = `This ${TYPE_NAMES[type]} is locked`;
 
+    async function submit(code) {
+        if (!vault.unlock([id], proofOf(await passcode.check(code)))) throw needsOtherPasscode();
+    }
+
     if (hasPadBeside) return <EmptyState icon="lock" message={heading} />;
     return (
         <LockLayout>
             <Text kind="title" role="heading" aria-level={2}>
                 {heading}
             </Text>
-            <PasscodePad
-                key={id}
-                submit={async (code) => openLocks(vault, [id], proofOf(await passcode.check(code)))}
-            />
+            <PasscodePad key={id} submit={submit} />
+            <ForgotPasscode />
         </LockLayout>
     );
 }

@@ -5,9 +5,5 @@ export function proofOf({ proof, wrong }) {
     return proof;
 }
 
-// A right code can still fail here, when two devices each set a passcode of their own.
-export async function openLocks(vault, ids, proof) {
-    if (!(await vault.unlock(ids, proof))) {
-        throw new Refusal('other_passcode', 'Enter the passcode from your other device');
-    }
-}
+// A right code can still leave a lock closed, when two devices each set a passcode of their own.
+export const needsOtherPasscode = () => new Refusal('other_passcode', 'This needs your other passcode');

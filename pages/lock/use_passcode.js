@@ -3,7 +3,7 @@ import { useSession, useVault } from '../../components/app_context.js';
 import { useDialogs } from '../../components/use_dialogs.js';
 import AskPasscodeDialog from './ask_passcode_dialog.js';
 import NewPasscodeDialog from './new_passcode_dialog.js';
-import { openLocks } from './proofs.js';
+import { needsOtherPasscode } from './proofs.js';
 
 function createFlows(passcode, vault, dialogs) {
     const askWith = async (props) => (await dialogs.show(AskPasscodeDialog, props)) ?? null;
@@ -18,7 +18,10 @@ function createFlows(passcode, vault, dialogs) {
 
         async unlock(ids) {
             if (vault.lockedWithin(ids).length === 0) return true;
-            const accept = (proof) => openLocks(vault, ids, proof);
+            function accept(proof) {
+                vault.unlock(vault.lockedWithin(ids), proof);
+                if (vault.lockedWithin(ids).length > 0) throw needsOtherPasscode();
+            }
             return Boolean(await askWith({ title: 'Unlock to go on', accept }));
         },
 
