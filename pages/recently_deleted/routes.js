@@ -1,1 +1,3 @@
-export default [];
+import RecentlyDeleted from './recently_deleted.js';
+
+export default [{ name: 'RecentlyDeleted', path: 'recently-deleted', component: RecentlyDeleted }];

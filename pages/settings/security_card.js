@@ -1,0 +1,67 @@
+import { useSession, useSettings, useStore, useVaultValue } from '../../components/app_context.js';
+import Card from '../../components/card.js';
+import SettingRow from '../../components/setting_row.js';
+import Switch from '../../components/switch.js';
+import { useDialogs } from '../../components/use_dialogs.js';
+import { usePasscode } from '../lock/use_passcode.js';
+
+const BIOMETRICS = 'Unlock with face or fingerprint';
+
+export default function SecurityCard() {
+    const session = useSession();
+    const dialogs = useDialogs();
+    const passcode = usePasscode();
+    const { appLock, biometric } = useSettings();
+    const { isSet, isSplit } = useStore(session.passcode);
+    const { hasBiometrics } = useStore(session);
+    const hasOpenLocks = useVaultValue((vault) => vault.hasOpenLocks());
+    const attempting = (work) => (value) => dialogs.attempt(() => work(value));
+
+    async function setAppLock(on) {
+        if (on && (await passcode.ensureSet())) await session.appLock.turnOn();
+        if (!on && (await passcode.ask('Turn off app lock'))) await session.appLock.turnOff();
+    }
+
+    // Whoever holds an open app must not be able to let their own finger in.
+    async function setBiometric(on) {
+        if (!on || (await passcode.ask('Use face or fingerprint'))) await session.appLock.setBiometric(on);
+    }
+
+    const announcing = (flow, message) => async () => (await flow()) && dialogs.toast(message);
+
+    return (
+        <Card title="Security">
+            <SettingRow label="App lock">
+                <Switch label="App lock" value={appLock} onValueChange={attempting(setAppLock)} />
+            </SettingRow>
+            {hasBiometrics && (
+                <SettingRow label={BIOMETRICS} detail={!appLock && 'Turn on app lock first'}>
+                    <Switch
+                        label={BIOMETRICS}
+                        value={biometric}
+                        disabled={!appLock}
+                        onValueChange={attempting(setBiometric)}
+                    />
+                </SettingRow>
+            )}
+            {isSet ? (
+                <SettingRow
+                    label="Change passcode"
+                    onPress={announcing(passcode.change, 'Passcode changed')}
+                />
+            ) : (
+                <SettingRow label="Set passcode" onPress={announcing(passcode.ensureSet, 'Passcode set')} />
+            )}
+            {isSplit && (
+                <SettingRow
+                    label="Make your passcodes one"
+                    detail="Two devices each set a passcode, and neither opens what the other locked."
+                    onPress={announcing(passcode.unite, 'The passcodes are now one')}
+                />
+            )}
+            {(appLock || hasOpenLocks) && (
+                <SettingRow label="Lock now" onPress={attempting(session.appLock.lockNow)} />
+            )}
+        </Card>
+    );
+}
