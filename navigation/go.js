@@ -9,7 +9,7 @@ const isItem = ({ name }) => name === 'Note' || name === 'List';
 export const folderAbove = (vault, id) => (vault.entry(id) ? (vault.path(id).at(-1)?.id ?? null) : null);
 
 // Where Back leads: off the top page, then up the folders or over to the Library. Null at the root.
-export function placeBehind(place, vault) {
+function placeBehind(place, vault) {
     if (place.open.length > 0) return { ...place, open: place.open.slice(0, -1) };
     if (place.tab !== 'Library') return { ...place, tab: 'Library' };
     return place.folderId ? { ...place, folderId: folderAbove(vault, place.folderId) } : null;

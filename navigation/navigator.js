@@ -11,10 +11,11 @@ import LinkHandler from '../pages/links/link_handler.js';
 import Sidebar from '../pages/sidebar/sidebar.js';
 import { useTheme } from '../theme/use_theme.js';
 import AppKeys from './app_keys.js';
-import { placeBehind, TABS } from './go.js';
+import { TABS } from './go.js';
 import { frontKey, navigatorState } from './navigator_state.js';
 import TabBar from './tab_bar.js';
 import TabPanes from './tab_panes.js';
+import UnsavedNotice from './unsaved_notice.js';
 import UpdateNotice from './update_notice.js';
 
 const Tabs = createBottomTabNavigator();
@@ -51,8 +52,7 @@ export default function Navigator() {
     }, [ready, container, go, vault]);
 
     function noticeBack() {
-        const behind = placeBehind(go.getState(), vault);
-        if (behind && container.getCurrentRoute().key === frontKey(behind, vault)) go.back();
+        if (ready && container.getCurrentRoute().key !== frontKey(go.getState(), vault)) go.back();
     }
 
     return (
@@ -74,6 +74,7 @@ export default function Navigator() {
                 ))}
             </Tabs.Navigator>
             {updates && <UpdateNotice style={styles.notice} />}
+            <UnsavedNotice style={styles.notice} />
             <DragGhost />
             <AppKeys />
             <Commands />

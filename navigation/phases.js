@@ -26,7 +26,7 @@ export default function Phases() {
             <VaultContext value={vault}>
                 <ErrorBoundary key={phase}>
                     {phase === 'open' && (
-                        <Places key={vaultId} vaultId={vaultId} lastPlace={lastPlace}>
+                        <Places key={vaultId} lastPlace={lastPlace}>
                             <Frame>
                                 <Navigator />
                             </Frame>

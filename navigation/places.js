@@ -7,9 +7,9 @@ import { countPanes } from '../components/use_layout.js';
 import { followHistory, readHistory } from './browser_history.js';
 import { createGo, HOME } from './go.js';
 
-function startGo({ vault, vaultId, settings, lastPlace }) {
-    const resumed = lastPlace.getState().vaultId === vaultId;
-    const store = createStore(resumed ? lastPlace.getState() : { ...HOME, vaultId });
+function startGo({ vault, settings, lastPlace }) {
+    const resumed = lastPlace.getState().vaultId === vault.id;
+    const store = createStore(resumed ? lastPlace.getState() : { ...HOME, vaultId: vault.id });
     const go = createGo({ store, vault, countPanes });
     const hasAddress = inBrowser && (window.history.state?.place || window.location.pathname !== '/');
     const { appLock, lastTab } = settings.get();
@@ -19,10 +19,10 @@ function startGo({ vault, vaultId, settings, lastPlace }) {
 }
 
 // Holds the user's place while the vault is open. `lastPlace` outlives a lock, so that unlocking returns there.
-export default function Places({ vaultId, lastPlace, children }) {
+export default function Places({ lastPlace, children }) {
     const vault = useVault();
     const { settings } = useSession();
-    const [go] = useState(() => startGo({ vault, vaultId, settings, lastPlace }));
+    const [go] = useState(() => startGo({ vault, settings, lastPlace }));
 
     useEffect(() => (inBrowser ? followHistory(go, vault) : undefined), [go, vault]);
     useEffect(() => {
