@@ -10,12 +10,13 @@ export function createAppLock({ parts, state, keyring, passcodes, opener, during
     async function admit() {
         opener.setAdmitted(true);
         await opener.settle();
+        state.set({ isLockedByHand: false });
     }
 
-    async function lockThisWindow() {
+    async function lockThisWindow({ isLockedByHand = false } = {}) {
         const { phase, vault } = state.getState();
         opener.setAdmitted(false);
-        if (phase === 'open' && keyring.get().wraps) state.set({ phase: 'locked' });
+        if (phase === 'open' && keyring.get().wraps) state.set({ phase: 'locked', isLockedByHand });
         await vault?.relock();
     }
 
@@ -31,7 +32,7 @@ export function createAppLock({ parts, state, keyring, passcodes, opener, during
     }
 
     const subscriptions = [
-        windows?.subscribe(LOCK_ALL, lockThisWindow),
+        windows?.subscribe(LOCK_ALL, () => lockThisWindow({ isLockedByHand: true })),
         biometrics.subscribe?.(findBiometrics),
         parts.lifecycle.subscribe(() => parts.lifecycle.state() === 'active' && findBiometrics()),
     ];
@@ -90,7 +91,7 @@ export function createAppLock({ parts, state, keyring, passcodes, opener, during
         },
         lockNow() {
             windows?.announce(LOCK_ALL);
-            return lockThisWindow();
+            return lockThisWindow({ isLockedByHand: true });
         },
     };
 

@@ -33,6 +33,7 @@ export function createSession(parts) {
         vault: null,
         vaultId: null,
         covered: false,
+        isLockedByHand: false,
         hasBiometrics: false,
         isStorageKept: false,
         // While joining: { kind, step, progress, error }

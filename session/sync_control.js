@@ -39,6 +39,7 @@ export function createSyncControl({ parts, keyring, account }) {
             mode: engineState.closed ? 'closed' : wantedMode(),
             address: addressOf(parts, keyring.get()),
             hasOffer: Boolean(account.getState().offer),
+            canFollowCloud: account.getState().isSignedIn && keyring.get()?.sync === 'off',
             isPhraseNew: Boolean(keyring.get()?.isPhraseNew),
         });
     }
