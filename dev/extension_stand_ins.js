@@ -1,1 +1,3 @@
 export const createExtensionStandIns = () => ({});
+
+export function attachWorkbench() {}
