@@ -11,6 +11,8 @@ import { addressOf } from './server_address.js';
 // It is written in the keyring first, and every step can be repeated, so after a crash it just runs again.
 // The old store stays whole until one last write of the keyring names the new one.
 
+const COPY_ROUNDS = 3;
+
 // The keyring's fields for starting a move. `arrival` holds the ones that it will have afterwards.
 export const startingMove = (ring, { kind, vaultId, key, arrival }) => ({
     move: { kind, vaultId, arrival },
@@ -37,14 +39,6 @@ export async function appLockOnArrival(keyring, ring, { security }) {
     const passcodes = security.passcodes();
     const isWanted = ring.wraps || security.appLockForNewDevices();
     return isWanted && passcodes.length > 0 ? keyring.wrapUnder(passcodes) : ring.wraps;
-}
-
-async function copyAndCheck(source, target, report) {
-    report('copy', null);
-    await source.records.copyInto(target, { onProgress: (progress) => report('copy', progress) });
-    if (!(await source.records.isContainedIn(target))) {
-        throw new Refusal('bad_copy', "The copy of your notes isn't complete, so nothing has been changed");
-    }
 }
 
 export async function runMove({ parts, keyring, ring, signal, report }) {
@@ -80,11 +74,38 @@ export async function runMove({ parts, keyring, ring, signal, report }) {
         }
     }
 
+    async function copy({ vault: source }, { vault: target }, refresh) {
+        for (let round = 0; round < COPY_ROUNDS; round++) {
+            report('copy', null);
+            await source.records.copyInto(target, {
+                onProgress(progress) {
+                    stopIfCancelled();
+                    report('copy', progress);
+                },
+            });
+            await refresh?.();
+            if (await source.records.isContainedIn(target)) return;
+        }
+        throw new Refusal('bad_copy', "The copy of your notes isn't complete, so nothing has been changed");
+    }
+
+    async function join(source, target) {
+        await syncOnce(target, 'download');
+        if (source.vault.records.count() === 0) return;
+        // A choice made for the old vault must not take the app lock off the one that it joins.
+        if (target.vault.security.appLockForNewDevices())
+            await source.vault.security.setAppLockForNewDevices(true);
+        await copy(source, target);
+    }
+
     async function replace(source, target) {
-        await syncOnce(source, 'download').catch((error) => {
-            if (error.kind !== 'closed') throw error;
-        });
-        await copyAndCheck(source.vault, target.vault, report);
+        const download = () =>
+            syncOnce(source, 'download').catch((error) => {
+                if (error.kind !== 'closed') throw error;
+            });
+        await download();
+        // Copying reads every record and may find damage, which the old space can still mend.
+        await copy(source, target, download);
         const { waiting, refused } = await syncOnce(target, 'upload');
         if (waiting > 0 || refused.length > 0) {
             throw new Refusal(
@@ -111,9 +132,8 @@ export async function runMove({ parts, keyring, ring, signal, report }) {
             kind === 'refill'
                 ? source
                 : await open(ring.keys.next, addressOf(parts, { ...ring, ...arrival }));
-        if (kind === 'replace') await replace(source, target);
-        else await syncOnce(target, 'download');
-        if (kind === 'join') await copyAndCheck(source.vault, target.vault, report);
+        if (kind === 'refill') await syncOnce(target, 'download');
+        else await { join, replace }[kind](source, target);
         await keyring.update((now) => arrive(now, target));
     } finally {
         await Promise.all(opened.map((vault) => vault.close()));

@@ -45,11 +45,10 @@ export function createPasscodes({ parts, state, keyring }) {
 
     async function save(ids, { hash, salt }) {
         const changed = ids.map((id) => ({ id, hash, salt }));
-        const others = list().filter(({ id }) => !ids.includes(id));
         // Both codes open the app until the vault has the new one, so a crash here locks nobody out.
         await rewrap([...list(), ...changed]);
         try {
-            await state.getState().vault.security.savePasscodes([...others, ...changed]);
+            await state.getState().vault.security.savePasscodes(changed);
         } finally {
             await rewrap(list());
         }

@@ -1,23 +1,22 @@
+import { createListeners } from '../vault/listeners.js';
+
 // State that screens can follow: getState() gives the same object until a value in it changes.
 export function createStore(initial) {
-    const listeners = new Set();
+    const { subscribe, notify } = createListeners();
     let state = initial;
 
     function replace(next) {
         state = next;
-        [...listeners].forEach((listener) => listener());
+        notify();
     }
 
     return {
         getState: () => state,
+        subscribe,
         replace,
         set(patch) {
-            if (Object.keys(patch).some((name) => patch[name] !== state[name]))
-                replace({ ...state, ...patch });
-        },
-        subscribe(listener) {
-            listeners.add(listener);
-            return () => void listeners.delete(listener);
+            const hasChanged = Object.keys(patch).some((name) => patch[name] !== state[name]);
+            if (hasChanged) replace({ ...state, ...patch });
         },
     };
 }

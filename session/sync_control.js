@@ -1,9 +1,11 @@
 import { createSync } from '../sync/sync.js';
 import { Refusal } from '../vault/refusal.js';
 import { createTurns } from '../vault/turns.js';
+import { openLastSync } from './last_sync.js';
 import { addressOf } from './server_address.js';
 import { createStore } from './store.js';
 
+const PURGE_AFTER_MS = 3000;
 const AT_REST = {
     state: 'idle',
     lastSyncAt: null,
@@ -20,22 +22,22 @@ export function createSyncControl({ parts, keyring, account }) {
     const store = createStore({ ...AT_REST, mode: 'off', address: parts.server.address });
     let attached = null;
     let running = null;
+    let purgeTimer;
 
     function wantedMode() {
         const ring = keyring.get();
-        const { isSignedIn, offer } = account.getState();
         if (!addressOf(parts, ring)) return 'no_server';
         if (ring?.sync !== 'auto') return ring?.sync ?? 'off';
         if (!parts.cloud) return 'off';
-        if (!isSignedIn) return 'cloud_signed_out';
-        // Notes that are about to join another vault need no data space of their own.
-        return offer && !ring.hasSynced ? 'off' : 'on';
+        return account.getState().isSignedIn ? 'on' : 'cloud_signed_out';
     }
 
     function publish() {
         const engineState = running?.engine.getState() ?? AT_REST;
+        if (engineState.lastSyncAt) attached?.lastSync.note(engineState.lastSyncAt);
         store.set({
             ...engineState,
+            lastSyncAt: attached?.lastSync.get() ?? null,
             mode: engineState.closed ? 'closed' : wantedMode(),
             address: addressOf(parts, keyring.get()),
             hasOffer: Boolean(account.getState().offer),
@@ -44,17 +46,21 @@ export function createSyncControl({ parts, keyring, account }) {
         });
     }
 
-    function noteFirstSync({ vault, engine }) {
-        const { hasSynced, vaultId } = keyring.get();
-        if (hasSynced || !engine.getState().lastSyncAt || vault.records.count() === 0) return;
-        // If this fails, the next round of sync tries again.
-        keyring
-            .update((ring) => ring.vaultId === vaultId && !ring.erasing && { hasSynced: true })
-            .catch(() => {});
+    async function startEngine({ vault, token }, address) {
+        // From here on the key may be all that opens the server's copy, and a reinstall must keep it.
+        // A device too full to note that needs sync the most, so it goes ahead.
+        const note = (ring) => ring.vaultId === vault.id && { hasSynced: true };
+        if (!keyring.get().hasSynced) await keyring.update(note).catch(() => {});
+
+        const client = parts.connect({ address, token });
+        const engine = createSync({ vault, client, network: parts.network });
+        running = { vault, address, engine, unsubscribe: engine.subscribe(publish) };
+        engine.start();
     }
 
     async function restart() {
-        const wanted = wantedMode() === 'on' ? attached : null;
+        const wanted =
+            wantedMode() === 'on' && attached?.vault.id === keyring.get().vaultId ? attached : null;
         const address = addressOf(parts, keyring.get());
         if (running && (running.vault !== wanted?.vault || running.address !== address)) {
             const { engine, unsubscribe } = running;
@@ -62,20 +68,7 @@ export function createSyncControl({ parts, keyring, account }) {
             unsubscribe();
             await engine.stop();
         }
-        if (wanted && !running) {
-            const { vault, token } = wanted;
-            const engine = createSync({
-                vault,
-                client: parts.connect({ address, token }),
-                network: parts.network,
-            });
-            const unsubscribe = engine.subscribe(() => {
-                publish();
-                noteFirstSync({ vault, engine });
-            });
-            running = { vault, address, engine, unsubscribe };
-            engine.start();
-        }
+        if (wanted && !running) await startEngine(wanted, address);
         publish();
     }
 
@@ -91,11 +84,15 @@ export function createSyncControl({ parts, keyring, account }) {
             if (!running) throw new Refusal('sync_off', "Sync isn't on for this device");
             await running.engine.now();
         },
-        attach(vault, token) {
-            attached = { vault, token };
+        async attach(vault, token) {
+            attached = { vault, token, lastSync: await openLastSync(parts, vault.id) };
+            // Where there is a server the engine purges, by the server's clock. A failure waits for the next launch.
+            const purge = () => keyring.get().hasSynced || vault.purgeExpired().catch(() => {});
+            purgeTimer = setTimeout(purge, PURGE_AFTER_MS);
             return refresh();
         },
         detach() {
+            clearTimeout(purgeTimer);
             attached = null;
             return refresh();
         },

@@ -12,7 +12,7 @@ export default function Secret({ children }) {
     const [secret, setSecret] = useState(null);
 
     async function reveal() {
-        const proof = await passcode.ask('Enter your passcode to show the key');
+        const proof = await passcode.ask('Show recovery phrase');
         if (proof) await dialogs.attempt(() => session.linking.reveal(proof).then(setSecret));
     }
 

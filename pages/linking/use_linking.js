@@ -43,8 +43,7 @@ export function useLinking() {
             message:
                 'Everything on this device is added to the library that you join, and shows on all its devices.',
         };
-        if (vault.isEmpty() || (await dialogs.confirm(question)))
-            await move('Enter your passcode to join', start);
+        if (vault.isEmpty() || (await dialogs.confirm(question))) await move('Join a library', start);
     }
 
     return {
@@ -61,6 +60,6 @@ export function useLinking() {
             dialogs.toast('This device is already in that library');
         },
         joinOffer: () => askThenJoin(linking.joinOffer),
-        replaceKey: () => move('Enter your passcode to replace the key', linking.replaceKey),
+        replaceKey: () => move('Replace the key', linking.replaceKey),
     };
 }
