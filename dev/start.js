@@ -1,11 +1,10 @@
-import { existsSync } from 'node:fs';
 import { startExpo } from '../scripts/expo.js';
 import { startServer } from '../server/server.js';
-import { readSettings } from '../server/settings.js';
+import { loadEnvFile, readSettings } from '../server/settings.js';
 import { startCloudService } from './cloud_service.js';
 import { ensureDatabase } from './database.js';
 
-if (existsSync('.env')) process.loadEnvFile();
+loadEnvFile();
 const { HOST, PORT = '8080', APP_PORT = '8081', CLOUD_PORT = '8082' } = process.env;
 const { DEV_DATABASE = 'foldaway_dev' } = process.env;
 const serverAddress = `http://${HOST || '127.0.0.1'}:${PORT}`;

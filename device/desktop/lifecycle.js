@@ -1,4 +1,4 @@
-import { createListeners } from '../listeners.js';
+import { createListeners } from '../../vault/listeners.js';
 
 const UNFOCUSED_MS = 30_000;
 const IDLE_MS = 5 * 60_000;
@@ -20,7 +20,7 @@ export function createLifecycle() {
         const next = document.hidden || overdueMs >= 0 ? 'background' : inFront;
         if (next === state) return;
         state = next;
-        notify(state, { lateMs: Math.max(overdueMs, 0) });
+        notify({ lateMs: Math.max(overdueMs, 0) });
     }
 
     const after = (change) => () => {
@@ -42,7 +42,11 @@ export function createLifecycle() {
     setInterval(check, CHECK_MS);
     check();
 
-    return { state: () => state, subscribe, guardUnload };
+    return {
+        state: () => state,
+        subscribe: (listener) => subscribe((timing) => listener(state, timing)),
+        guardUnload,
+    };
 }
 
 // A save begun at unload rarely finishes, so the browser also asks before it leaves.

@@ -1,4 +1,4 @@
-import { createListeners } from '../listeners.js';
+import { createListeners } from '../../vault/listeners.js';
 
 export function createNetwork() {
     const { subscribe, notify } = createListeners();

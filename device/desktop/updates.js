@@ -1,5 +1,5 @@
 import { Workbox } from 'workbox-window';
-import { createListeners } from '../listeners.js';
+import { createListeners } from '../../vault/listeners.js';
 
 const CHECK_MS = 60 * 60_000;
 

@@ -1,4 +1,4 @@
-import { createListeners } from '../listeners.js';
+import { createListeners } from '../../vault/listeners.js';
 
 // How the windows of one browser take turns and tell each other of changes. A window doesn't hear itself.
 export function createWindows() {

@@ -1,5 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { createListeners } from '../listeners.js';
+import { createListeners } from '../../vault/listeners.js';
 
 export function createNetwork() {
     const { subscribe, notify } = createListeners();

@@ -1,3 +1,5 @@
+import { createTurns } from '../../vault/turns.js';
+
 // Android can't read back a row over 2 MB, and SQLite takes at most 999 keys in a query. So a long value
 // is stored as numbered parts, and its own key holds only their count.
 const LONGEST_ROW = 600_000; // characters, each at most 3 bytes of UTF-8
@@ -28,14 +30,10 @@ function rowsFor(key, value) {
 
 export function withSplitValues(rows) {
     let storedParts;
-    let lastCall = Promise.resolve();
 
     // Calls take turns, so that a read never joins the parts of two writes.
-    const inTurn = (work) => (argument) => {
-        const result = lastCall.then(() => work(argument));
-        lastCall = result.catch(() => {});
-        return result;
-    };
+    const takeTurn = createTurns();
+    const inTurn = (work) => (argument) => takeTurn(() => work(argument));
 
     async function join(key, row) {
         if (!row?.startsWith(COUNT_PREFIX)) return row ?? null;

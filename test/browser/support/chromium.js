@@ -1,9 +1,9 @@
-import { existsSync } from 'node:fs';
 import which from 'which';
+import { loadEnvFile } from '../../../server/settings.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
-if (existsSync('.env')) process.loadEnvFile();
+loadEnvFile();
 
 const executablePath =
     process.env.CHROMIUM_PATH || NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
