@@ -1,4 +1,4 @@
-import { purgeRows } from '../library/deleting.js';
+import { purgePhotos, purgeRows } from '../library/deleting.js';
 import { LIMITS } from '../limits.js';
 
 const KEPT_MS = LIMITS.daysUntilPurge * 86_400_000;
@@ -13,13 +13,13 @@ export async function purgeExpired(core, serverNow) {
     const isExpired = (row) => !tree.isVisible(row) && isOld(row, row.deletedAt);
     await purgeRows(core, tree.deletedRows().filter(isExpired), isExpired);
 
-    // A photo attached here to a note that was being purged elsewhere belongs to nothing.
-    const rows = [...store.rows().values()];
-    const isAbandoned = (row) => row.type === 'photo' && !row.purged && tree.row(row.parent)?.purged;
-    const abandoned = rows.filter((row) => isAbandoned(row) && isOld(row, row.createdAt));
-    const attached = new Set(abandoned.length > 0 ? rows.map((row) => row.photoId) : []);
-    await purgeRows(
+    // A note can be purged on a device that its photo has not reached.
+    const isAbandoned = (row) => row.type === 'photo' && !row.purged && isOld(row, row.createdAt);
+    const photos = [...store.rows().values()].filter(
+        (row) => isAbandoned(row) && tree.row(row.parent)?.purged,
+    );
+    await purgePhotos(
         core,
-        abandoned.filter((row) => !attached.has(row.id)),
+        photos.map((row) => row.id),
     );
 }

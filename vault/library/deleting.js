@@ -3,19 +3,29 @@ import { withDeletion, withPurge } from '../records/record.js';
 const bySlot = (rows) => [...new Set(rows)].sort((one, other) => one.slot - other.slot);
 
 // Blanks these rows for good, with the photos of those that are notes. `isStillDue` is asked at the commit.
-export async function purgeRows({ store, ledger, now }, rows, isStillDue = () => true) {
+export async function purgeRows(core, rows, isStillDue = () => true) {
+    const { ledger, now } = core;
     const photoIds = [];
     function purge(edit, record, row) {
+        if (!isStillDue(row, record)) return;
         const mark = { stamp: ledger.stampFor(record), at: row.deletedAt || now(), batch: row.batch };
         edit.replace(record, withPurge(record, mark));
         photoIds.push(row.photoId);
     }
-    const unpurged = (some) => bySlot(some.filter((row) => row && !row.purged));
-    const purgeIfDue = (edit, record, row) => isStillDue(row, record) && purge(edit, record, row);
-    await ledger.rewrite(unpurged(rows), purgeIfDue, { evenIfDamaged: true });
-    await ledger.rewrite(unpurged(photoIds.map((id) => store.rows().get(id))), purge, {
-        evenIfDamaged: true,
-    });
+    await ledger.rewrite(bySlot(rows.filter((row) => !row.purged)), purge, { evenIfDamaged: true });
+    await purgePhotos(core, photoIds);
+}
+
+// A note and its conflict copy can point at one photo, which then stays.
+export async function purgePhotos(core, ids) {
+    const rows = core.store.rows();
+    const unused = new Set(ids.filter((id) => rows.has(id)));
+    if (unused.size === 0) return;
+    for (const row of rows.values()) if (row.photoId) unused.delete(row.photoId);
+    await purgeRows(
+        core,
+        [...unused].map((id) => rows.get(id)),
+    );
 }
 
 // Any write that the deletion mark doesn't cover brings a record back. Its folders come back with it.

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js';
 import { emptyRecord, valueOf } from '../records/record.js';
 import { Refusal } from '../refusal.js';
-import { purgeRows } from './deleting.js';
+import { purgePhotos } from './deleting.js';
 
 export const photoValues = (noteId, { width, height }, now) => ({
     parent: noteId,
@@ -26,7 +26,7 @@ export function createPhotos(core, gate) {
             addPhotoRecord?.(edit);
             edit.write(record, { photo: photoId, editedAt: now() }, tree.locksOver(row));
         });
-        await purgeRows(core, [store.rows().get(oldId)]);
+        await purgePhotos(core, [oldId]);
     }
 
     return {

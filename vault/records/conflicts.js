@@ -2,7 +2,15 @@ import { LIMITS } from '../limits.js';
 import { derivedId } from './ids.js';
 import { union } from './lock_sets.js';
 import { mergeRecords } from './merge.js';
-import { CONTENT_FIELDS, blankIfPurged, emptyRecord, stampOf, valueOf, withValues } from './record.js';
+import {
+    CONTENT_FIELDS,
+    blankIfPurged,
+    emptyRecord,
+    isPurged,
+    stampOf,
+    valueOf,
+    withValues,
+} from './record.js';
 import { hasSeen } from './stamps.js';
 import { cut } from './text.js';
 
@@ -47,6 +55,14 @@ export function reconcile(ours, theirs) {
         if (hasSeen(winner.seen, stamp) && !winner.setAside?.includes(stamp)) continue;
         copies.push(copyOf(loser, field, merged));
         merged = { ...merged, setAside: union(merged.setAside ?? [], [stamp]) };
+    }
+    // A note whose body is purged stays deleted, so a photo that the purge never saw needs a note of its own.
+    if (
+        isPurged(merged) &&
+        valueOf(merged, 'photo') &&
+        !hasSeen(merged.purged.saw, stampOf(merged, 'photo'))
+    ) {
+        copies.push(copyOf(merged, 'photo', merged));
     }
     return { record: blankIfPurged(merged), copies };
 }

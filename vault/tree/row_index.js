@@ -37,14 +37,24 @@ export function createRowIndex(rows) {
         if (row.conflictOf) setIn(copiesByNote, row.conflictOf).add(row);
         if (row.favorite || before) include(favorites, row, row.favorite);
         if (row.deletedAt || before) include(deleted, row, row.deletedAt && !row.purged);
-        if (row.type === 'item') {
-            itemsEditedAt.set(row.parent, Math.max(itemsEditedAt.get(row.parent) ?? 0, row.editedAt));
-        }
+        if (row.type === 'item') itemsEditedAt.delete(row.parent);
     }
 
     for (const row of rows.values()) update(null, row);
 
     const beneath = (parentId) => byParent.get(parentId) ?? NONE;
+
+    function editedAt(row) {
+        if (row.type !== 'list') return row.editedAt;
+        if (!itemsEditedAt.has(row.id)) {
+            itemsEditedAt.set(
+                row.id,
+                [...beneath(row.id)].reduce((latest, item) => Math.max(latest, item.editedAt), 0),
+            );
+        }
+        return Math.max(row.editedAt, itemsEditedAt.get(row.id));
+    }
+
     return {
         rows,
         containers,
@@ -55,7 +65,6 @@ export function createRowIndex(rows) {
         parentIds: () => byParent.keys(),
         copiesOf: (noteId) => copiesByNote.get(noteId) ?? NONE,
         liveCount: (parentId) => beneath(parentId).size - (deletedCounts.get(parentId) ?? 0),
-        editedAt: (row) =>
-            row.type === 'list' ? Math.max(row.editedAt, itemsEditedAt.get(row.id) ?? 0) : row.editedAt,
+        editedAt,
     };
 }
