@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { useParts, useSession, useSettings, useStore, useVaultValue } from '../../components/app_context.js';
-import { countOf } from '../../components/count_of.js';
 import Notice from '../../components/notice.js';
 import { useGo } from '../../components/use_go.js';
 import { useLinking } from './use_linking.js';
@@ -14,7 +13,6 @@ export default function SyncBanner() {
     const mode = useStore(sync, (state) => state.mode);
     const hasOffer = useStore(sync, (state) => state.hasOffer);
     const isPhraseNew = useStore(sync, (state) => state.isPhraseNew);
-    const damaged = useVaultValue((vault) => vault.problems().length);
     const isEmpty = useVaultValue((vault) => vault.isEmpty());
     const dismissed = useSettings((all) => all.dismissedBanners) ?? [];
 
@@ -64,14 +62,8 @@ export default function SyncBanner() {
         return { name: 'local', icon, message: 'Your notes stay on this device', actions: [turnOn] };
     }
 
-    const damage = damaged > 0 && {
-        name: `damage_${damaged}`,
-        danger: true,
-        message: `${countOf(damaged, 'item')} can't be read`,
-        actions: [{ label: 'See which', onPress: () => go.tab('Settings') }],
-    };
-    const banner = [damage, describeMode()].find((each) => each && !dismissed.includes(each.name));
-    if (!banner) return null;
+    const banner = describeMode();
+    if (!banner || dismissed.includes(banner.name)) return null;
 
     const { name, ...notice } = banner;
     const dismiss = () => settings.set({ dismissedBanners: [...dismissed, name] });
