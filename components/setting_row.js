@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { inBrowser } from './browser.js';
 import Icon from './icon.js';
 import Text from './text.js';
 import Touchable from './touchable.js';
@@ -15,11 +16,18 @@ export default function SettingRow({
     disabled,
     children,
 }) {
+    // On the web a control's name must hold all of its text, so there the label alone is the button.
+    const labelIsButton = inBrowser && Boolean(onPress && (detail || value));
     const content = (
         <>
             {icon && <Icon name={icon} tone={danger ? 'danger' : iconTone} />}
             <View style={styles.words}>
-                <Text tone={danger ? 'danger' : 'text'}>{label}</Text>
+                <Text
+                    tone={danger ? 'danger' : 'text'}
+                    {...(labelIsButton && { role: 'button', 'aria-disabled': disabled, style: styles.ring })}
+                >
+                    {label}
+                </Text>
                 {Boolean(detail) && <Text kind="detail">{detail}</Text>}
             </View>
             {Boolean(value) && (
@@ -33,7 +41,7 @@ export default function SettingRow({
     if (!onPress) return <View style={styles.row}>{content}</View>;
     return (
         <Touchable
-            label={label}
+            {...(labelIsButton ? { role: null, tabIndex: -1 } : { label })}
             accessibilityHint={detail ?? value}
             disabled={disabled}
             onPress={onPress}
@@ -55,6 +63,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: 12,
     },
+    ring: { outlineOffset: 4 },
     words: { flex: 1, paddingVertical: 8 },
     value: { maxWidth: '55%', textAlign: 'right' },
 });

@@ -12,7 +12,7 @@ export default function UnsavedNotice({ style }) {
         <Notice
             danger
             message={`A note that you closed isn't saved yet. ${stranded.error ?? ''}`}
-            actions={[{ label: 'Open note', onPress: () => go.item(stranded.id) }]}
+            actions={[{ label: 'Open', onPress: () => go.item(stranded.id) }]}
             style={style}
         />
     );

@@ -29,7 +29,7 @@ export function paperTheme({ dark, colors, fonts }) {
             inverseOnSurface: text,
             inversePrimary: accent,
             outline: quiet,
-            outlineVariant: selected,
+            outlineVariant: colors.edge,
             shadow: 'transparent',
             scrim,
             backdrop: scrim,

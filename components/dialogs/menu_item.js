@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { inBrowser } from '../browser.js';
 import Icon from '../icon.js';
@@ -11,7 +11,7 @@ const CHOICE_ROLE = inBrowser ? 'menuitemradio' : 'radio';
 
 export default function MenuItem({ label, icon, danger, checked, shortcut, divided, disabled, onPress }) {
     return (
-        <>
+        <View>
             {divided && <Divider bold style={styles.divider} />}
             <Touchable
                 role={checked === undefined ? 'menuitem' : CHOICE_ROLE}
@@ -25,10 +25,10 @@ export default function MenuItem({ label, icon, danger, checked, shortcut, divid
                 <Text tone={danger ? 'danger' : 'text'} style={styles.label}>
                     {label}
                 </Text>
-                {shortcut && <KeyHint name={shortcut} />}
                 {checked && <Icon name="check" size={20} tone="accent" />}
             </Touchable>
-        </>
+            {shortcut && <KeyHint name={shortcut} overControl />}
+        </View>
     );
 }
 

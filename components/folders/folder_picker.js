@@ -25,7 +25,7 @@ export default function FolderPicker({
     const { run, busy, error, clearError } = useSubmit(submit, onClose);
 
     async function enter(id) {
-        if (id === undefined || (id !== null && !(await mayEnter(id)))) return;
+        if (id === undefined || !(await mayEnter(id))) return;
         clearError();
         setFolderId(id);
     }

@@ -1,8 +1,8 @@
-import { useId, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore, useVaultValue } from '../../components/app_context.js';
 import { inBrowser } from '../../components/browser.js';
-import { titleOf, TYPE_NAMES } from '../../components/describe_entry.js';
+import { TYPE_NAMES } from '../../components/describe_entry.js';
 import Icon from '../../components/icon.js';
 import IconButton from '../../components/icon_button.js';
 import SwipeToDelete from '../../components/swipe_to_delete.js';
@@ -12,7 +12,7 @@ import { usePlace } from '../../components/use_go.js';
 import { useStyles } from '../../theme/use_styles.js';
 import ItemRow from './item_row.js';
 import ItemTile from './item_tile.js';
-import { describeRow } from './item_wording.js';
+import { describeAloud } from './item_wording.js';
 
 const SPOKEN_ACTIONS = [{ name: 'menu', label: 'More' }];
 
@@ -25,7 +25,6 @@ export default function ItemCell({ id, tile, selection, handlers }) {
     const atCursor = useStore(selection, (state) => state.cursor === id);
     const dragged = useStore(drag, (state) => Boolean(state.ids?.includes(id)));
     const drop = useDropTarget(entry?.type === 'folder' ? id : undefined);
-    const detailId = useId();
     const ref = useRef(null);
 
     // A recycled cell must not carry the focus over to another item.
@@ -35,15 +34,13 @@ export default function ItemCell({ id, tile, selection, handlers }) {
 
     if (!entry) return null;
     const selecting = selected !== undefined;
-    const detail = describeRow(entry);
     const card = (
         <View dataSet={drop.dataSet} style={dragged && styles.dragged}>
             <Touchable
                 ref={ref}
-                label={titleOf(entry)}
-                accessibilityHint={`${TYPE_NAMES[entry.type]}, ${detail}`}
+                label={inBrowser ? undefined : describeAloud(entry)}
+                aria-roledescription={TYPE_NAMES[entry.type]}
                 accessibilityState={{ selected }}
-                aria-describedby={detailId}
                 aria-pressed={selected}
                 aria-current={isOpen || undefined}
                 accessibilityActions={SPOKEN_ACTIONS}
@@ -58,11 +55,7 @@ export default function ItemCell({ id, tile, selection, handlers }) {
                 onPointerDown={(event) => handlers.startDrag(id, event)}
                 style={[styles.card, (selected ?? isOpen) && styles.marked, drop.over && styles.dropOver]}
             >
-                {tile ? (
-                    <ItemTile entry={entry} detailId={detailId} />
-                ) : (
-                    <ItemRow entry={entry} detail={detail} detailId={detailId} />
-                )}
+                {tile ? <ItemTile entry={entry} /> : <ItemRow entry={entry} />}
             </Touchable>
             <View style={[styles.corner, tile && styles.tileCorner, selecting && styles.passive]}>
                 {selecting ? (

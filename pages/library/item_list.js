@@ -69,5 +69,5 @@ export default function ItemList({ readIds, tiles, selection, actions }) {
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     // The last row can scroll clear of the + button.
-    content: { paddingHorizontal: 8, paddingBottom: 88 },
+    content: { paddingLeft: 8, paddingRight: 8, paddingBottom: 88 },
 });

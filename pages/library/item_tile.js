@@ -6,7 +6,7 @@ import Text from '../../components/text.js';
 import { describeContents } from './item_wording.js';
 import TileTodos from './tile_todos.js';
 
-export default function ItemTile({ entry, detailId }) {
+export default function ItemTile({ entry }) {
     const { fontScale } = useWindowDimensions();
     const isFolder = entry.type === 'folder';
     const emblem = entry.isLocked || isFolder;
@@ -16,7 +16,7 @@ export default function ItemTile({ entry, detailId }) {
             <Text kind="title" tone={isFolder ? 'text' : 'accent'} numberOfLines={1}>
                 {titleOf(entry)}
             </Text>
-            <View id={detailId} style={[styles.contents, emblem && styles.centered]}>
+            <View style={[styles.contents, emblem && styles.centered]}>
                 {emblem && (
                     <Icon
                         name={entry.isLocked ? 'lock' : 'folder'}

@@ -42,5 +42,5 @@ export function describeContents({ type, isLocked, preview, hasPhoto, count, don
     return type === 'list' ? `${doneCount} of ${count} done` : countOf(count, 'item');
 }
 
-export const describeRow = (entry) =>
-    [formatDate(entry.editedAt), describeContents(entry).replace(/\s+/g, ' ')].filter(Boolean).join(' · ');
+export const describeAloud = (entry) =>
+    [titleOf(entry), TYPE_NAMES[entry.type], formatDate(entry.editedAt), describeContents(entry)].join(', ');

@@ -2,14 +2,14 @@ import { useVault } from '../../components/app_context.js';
 import { useNewFolder } from '../../components/folders/use_new_folder.js';
 import { useDialogs } from '../../components/use_dialogs.js';
 import { useGo } from '../../components/use_go.js';
-import { usePasscode } from '../lock/use_passcode.js';
+import { useUnlockItems } from './use_unlock_items.js';
 
 // Makes a note, a to-do list or a folder in a folder. The names match the key table's.
 export function useCreate() {
     const vault = useVault();
     const dialogs = useDialogs();
     const go = useGo();
-    const passcode = usePasscode();
+    const unlock = useUnlockItems();
     const newFolder = useNewFolder();
 
     async function newList(folderId) {
@@ -30,8 +30,7 @@ export function useCreate() {
 
     const inOpenFolder = (create) => (folderId) =>
         dialogs.attempt(async () => {
-            if (folderId && vault.entry(folderId)?.isLocked && !(await passcode.unlock([folderId]))) return;
-            await create(folderId);
+            if (await unlock([folderId])) await create(folderId);
         });
 
     return {

@@ -5,6 +5,7 @@ import { useGo } from '../../components/use_go.js';
 import { usePasscode } from '../lock/use_passcode.js';
 import { describeDeletion, describeDone, nameItems } from './item_wording.js';
 import { usePickFolder } from './use_pick_folder.js';
+import { useUnlockItems } from './use_unlock_items.js';
 
 // What can be done to folders, notes and lists, with the passcode, questions, errors and Undo that go with it.
 // Each action takes an id or several, and resolves with whether it was done.
@@ -13,6 +14,7 @@ export function useItemActions() {
     const dialogs = useDialogs();
     const go = useGo();
     const passcode = usePasscode();
+    const unlock = useUnlockItems();
     const pickFolder = usePickFolder();
 
     const action = (work) => async (idOrIds) => {
@@ -24,12 +26,6 @@ export function useItemActions() {
         return entries.length > 0 && (await dialogs.attempt(() => work(entries, ids))) === true;
     };
 
-    // Locks further down don't stand in the way of a move or a new name.
-    async function unlockThemselves(entries) {
-        const closed = entries.filter(({ isLocked }) => isLocked).map(({ id }) => id);
-        return closed.length === 0 || passcode.unlock(closed);
-    }
-
     return {
         open: go.item,
 
@@ -39,7 +35,7 @@ export function useItemActions() {
         }),
 
         toggleLock: action(async ([entry]) => {
-            if (!(await unlockThemselves([entry]))) return false;
+            if (!(await unlock([entry.id]))) return false;
             if (entry.hasLock) await vault.removeLock(entry.id);
             else if (await passcode.ensureSet()) await vault.lock(entry.id);
             else return false;
@@ -47,7 +43,7 @@ export function useItemActions() {
         }),
 
         rename: action(async ([entry]) => {
-            if (!(await unlockThemselves([entry]))) return false;
+            if (!(await unlock([entry.id]))) return false;
             const name = await dialogs.prompt({
                 title: `Rename ${TYPE_NAMES[entry.type]}`,
                 label: entry.type === 'folder' ? 'Folder name' : 'Title',
@@ -58,7 +54,7 @@ export function useItemActions() {
         }),
 
         move: action(async (entries, ids) => {
-            if (!(await unlockThemselves(entries))) return false;
+            if (!(await unlock(ids))) return false;
             const undo = await pickFolder({
                 title: `Move ${nameItems(entries)}`,
                 confirmLabel: 'Move here',
@@ -70,8 +66,7 @@ export function useItemActions() {
 
         moveTo: (idOrIds, folderId) =>
             action(async (entries, ids) => {
-                const destination = folderId ? [vault.entry(folderId)] : [];
-                if (!(await unlockThemselves([...entries, ...destination]))) return false;
+                if (!(await unlock([...ids, folderId]))) return false;
                 dialogs.toast(describeDone(entries, 'moved'), { undo: await vault.move(ids, folderId) });
                 return true;
             })(idOrIds),

@@ -18,14 +18,15 @@ export default function Sidebar() {
     return (
         <View role="navigation" aria-label="Sidebar" style={styles.sidebar}>
             <View role="tablist" aria-orientation="vertical">
-                <SidebarRow
-                    {...tab('Search')}
-                    icon="magnify"
-                    tone={current === 'Search' ? undefined : 'quiet'}
-                    style={styles.search}
-                >
-                    <KeyHint name="commands" />
-                </SidebarRow>
+                <View style={styles.aboveTabs}>
+                    <SidebarRow
+                        {...tab('Search')}
+                        icon="magnify"
+                        tone={current === 'Search' ? undefined : 'quiet'}
+                        style={styles.search}
+                    />
+                    <KeyHint name="commands" overControl />
+                </View>
                 <SidebarRow {...tab('Favorites')} icon="star-outline" />
                 <SidebarRow
                     {...tab('Library')}
@@ -59,6 +60,7 @@ const makeStyles = (theme) =>
             borderEndWidth: 1,
             borderColor: theme.colors.card,
         },
-        search: { minHeight: 48, marginBottom: 12, borderRadius: 8, backgroundColor: theme.colors.card },
+        aboveTabs: { marginBottom: 12 },
+        search: { minHeight: 48, borderRadius: 8, backgroundColor: theme.colors.card },
         belowTree: { marginTop: 8 },
     });
