@@ -34,6 +34,8 @@ export async function startServer(settings) {
     const app = Fastify({
         logger: { level: settings.logLevel },
         logController: new LogController({ disableRequestLogging: true }),
+        // Requests aren't logged, so they need no logger each.
+        childLoggerFactory: (logger) => logger,
         bodyLimit: MAX_REQUEST_SIZE,
         connectionTimeout: SILENCE_MS,
         requestTimeout: SLOWEST_UPLOAD_MS,

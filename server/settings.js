@@ -18,6 +18,7 @@ const environment = z.object({
     SPACE_QUOTA_MB: whole(1).default(5 * 1024),
     REQUESTS_PER_MINUTE: whole(1).default(12_000),
     NEW_SPACES_PER_HOUR: whole(0).default(100),
+    // Not 'trace', at which Fastify logs the bytes of a malformed request, token and all.
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

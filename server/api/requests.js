@@ -36,7 +36,7 @@ const write = z.discriminatedUnion(
     'must be a PUT or a DELETE',
 );
 
-const body = z.looseObject({}, 'must be a JSON object').default({});
+const body = z.object({}, 'must be a JSON object').optional();
 
 const batch = z.object(
     { writes: z.array(z.unknown(), `must be a list of at most ${MAX_BATCH_LENGTH}`).max(MAX_BATCH_LENGTH) },
@@ -88,12 +88,16 @@ export const readBatch = (request) =>
     });
 
 function readBase({ 'if-match': match, 'if-none-match': noneMatch }) {
-    if (noneMatch === undefined) return match?.replace(/^"(.*)"$/, '$1');
-    if (noneMatch === '*' && match === undefined) return null;
+    const base = match?.replace(/^"(.*)"$/, '$1');
+    if (noneMatch === undefined && (base === undefined || time.safeParse(base).success)) return base;
+    if (noneMatch === '*' && base === undefined) return null;
     throw new HttpError(400, 'Send either If-Match with a changedAt, or If-None-Match: *.');
 }
 
 export function readSingleWrite(request) {
+    read(body, request.body);
     const { method, params, headers } = request;
-    return readWrite({ ...read(body, request.body), ...params, method, base: readBase(headers) });
+    const { parentId, updatedAt, cipher, purged } = request.body ?? {};
+    const { type, id } = params;
+    return readWrite({ method, type, id, parentId, updatedAt, cipher, purged, base: readBase(headers) });
 }

@@ -57,6 +57,7 @@ export function openDatabase({ databaseUrl, databaseConnections }, log) {
     const pool = new pg.Pool({
         ...connection,
         types,
+        min: 2,
         max: databaseConnections,
         statement_timeout: STATEMENT_MS,
         // These two free a space whose database, or whose server process, has gone silent.
@@ -69,7 +70,7 @@ export function openDatabase({ databaseUrl, databaseConnections }, log) {
     // Only the message: pg's errors also carry row contents and the connection's password.
     let warnedAt = -Infinity;
     function warn(error) {
-        if (performance.now() - warnedAt < WARN_EVERY_MS) return;
+        if (pool.ending || performance.now() - warnedAt < WARN_EVERY_MS) return;
         warnedAt = performance.now();
         log.warn(`The database failed: ${describeFailure(error)}`);
     }

@@ -1,16 +1,19 @@
+const PATIENCE_MS = 20;
+const MOST_AT_ONCE = 4;
+
 // Serves calls that arrive together with one trip to the database. A lone call leaves at once; the
 // busier the server, the larger the groups, and the less each call costs.
-// `work` takes a group of jobs and gives a result for each. At most `lanes` groups run at a time, and
-// a group stops growing once the `weigh` of its jobs adds up to 1.
-export function grouped(work, { lanes, weigh }) {
+// `work` takes a group of jobs and gives a result for each. A group stops growing once the `weigh` of
+// its jobs adds up to 1. Groups take turns, but a slow one holds up the next only briefly.
+export function grouped(work, weigh) {
     const queue = [];
     let running = 0;
-    let isScheduled = false;
+    let isTurnTaken = false;
 
     function schedule() {
-        if (isScheduled || running === lanes || !queue.length) return;
-        isScheduled = true;
-        setImmediate(runGroup);
+        if (isTurnTaken || running === MOST_AT_ONCE || !queue.length) return;
+        isTurnTaken = true;
+        setImmediate(takeTurn);
     }
 
     function takeGroup() {
@@ -21,11 +24,8 @@ export function grouped(work, { lanes, weigh }) {
         return queue.splice(0, length);
     }
 
-    async function runGroup() {
-        const group = takeGroup();
-        isScheduled = false;
+    async function run(group) {
         running++;
-        schedule();
         try {
             const results = await work(group.map(({ job }) => job));
             group.forEach(({ resolve }, index) => resolve(results[index]));
@@ -33,6 +33,15 @@ export function grouped(work, { lanes, weigh }) {
             group.forEach(({ reject }) => reject(error));
         }
         running--;
+        schedule();
+    }
+
+    async function takeTurn() {
+        let timer;
+        const tooSlow = new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE_MS)));
+        await Promise.race([run(takeGroup()), tooSlow]);
+        clearTimeout(timer);
+        isTurnTaken = false;
         schedule();
     }
 

@@ -47,10 +47,10 @@ async function readPages({ query }, pulls, { length, size, atLeast }) {
 
 // Gives read({space, since}), which resolves to {records, last, summary, closed}.
 export function createReader(database) {
-    const glance = grouped((pulls) => readPages(database, pulls, GLANCE), {
-        lanes: 2,
-        weigh: () => 1 / GLANCES_AT_ONCE,
-    });
+    const glance = grouped(
+        (pulls) => readPages(database, pulls, GLANCE),
+        () => 1 / GLANCES_AT_ONCE,
+    );
 
     return async (pull) => {
         const page = await glance(pull);

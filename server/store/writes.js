@@ -35,8 +35,9 @@ const SAVE = `
 async function loadSpaces(query, requests) {
     const ids = requests.map(({ space }) => space);
     const spaces = new Map();
-    for (const row of await lockSpaces(query, ids)) {
-        spaces.set(row.id, { ...row, summary: BigInt(row.summary), records: new Map(), changed: new Set() });
+    for (const { id, last, summary, size, closed } of await lockSpaces(query, ids)) {
+        const [records, changed] = [new Map(), new Set()];
+        spaces.set(id, { id, last, summary: BigInt(summary), size, closed, records, changed });
     }
     const wanted = [
         requests.flatMap(({ space, writes }) => writes.map(() => space)),
@@ -51,21 +52,30 @@ async function saveSpaces(query, spaces) {
     const ciphers = [];
     let start = 1;
     for (const space of spaces) {
-        const purged = [];
+        const purgedIds = [];
         for (const id of space.changed) {
-            const { cipher, ...record } = space.records.get(id);
+            const { type, parentId, updatedAt, deletedAt, changedAt, purged, size, cipher } =
+                space.records.get(id);
+            const keepsCipher = cipher === undefined;
             rows.push({
-                ...record,
                 space: space.id,
-                keepsCipher: cipher === undefined,
+                id,
+                type,
+                parentId,
+                updatedAt,
+                deletedAt,
+                changedAt,
+                purged,
+                keepsCipher,
                 start: cipher && start,
+                size,
             });
-            if (record.purged) purged.push(id);
+            if (purged) purgedIds.push(id);
             if (!cipher) continue;
             ciphers.push(cipher);
             start += cipher.length;
         }
-        if (purged.length) space.size -= await dropPhotos(query, space.id, purged);
+        if (purgedIds.length) space.size -= await dropPhotos(query, space.id, purgedIds);
     }
     const totals = spaces.map(({ id, last, summary, size }) => ({ id, last, summary: `${summary}`, size }));
     await query(SAVE, [JSON.stringify(rows), Buffer.concat(ciphers), JSON.stringify(totals)]);
@@ -94,5 +104,5 @@ export function createWriter(database, { quota }) {
     }
 
     const work = (requests) => database.transaction((query) => writeGroup(query, requests));
-    return grouped(work, { lanes: 3, weigh });
+    return grouped(work, weigh);
 }
