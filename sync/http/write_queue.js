@@ -28,23 +28,32 @@ function settle({ resolve, reject }, { status, message, current, ...answer }) {
 export function createWriteQueue(request) {
     let waiting = [];
 
+    const upload = ({ write, bytes }) =>
+        request({
+            method: 'PUT',
+            url: `/photos/${write.id}`,
+            headers: { 'Content-Type': 'application/octet-stream' },
+            // A copy, since axios would send the whole buffer that a view lies in.
+            data: new Uint8Array(bytes).buffer,
+        });
+
     // A photo's bytes go first, so that no device sees its record and finds nothing behind it.
-    async function uploadPhoto({ write, bytes, reject }) {
-        try {
-            await request({
-                method: 'PUT',
-                url: `/photos/${write.id}`,
-                headers: { 'Content-Type': 'application/octet-stream' },
-                // A copy, since axios would send the whole buffer that a view lies in.
-                data: new Uint8Array(bytes).buffer,
-            });
-            return true;
-        } catch (failure) {
-            // A photo that is too large, or has no room, holds up no other write.
-            if (failure.kind !== 'rejected' && failure.kind !== 'refused') throw failure;
-            reject(failure);
-            return false;
+    // Gives the calls that can go on: a photo that is too large, or has no room, holds up no text.
+    async function uploadPhotos(calls) {
+        const ready = [];
+        let refusal;
+        for (const call of calls) {
+            try {
+                if (call.bytes && refusal) throw refusal;
+                if (call.bytes) await upload(call);
+                ready.push(call);
+            } catch (failure) {
+                if (failure.kind === 'refused') refusal = failure;
+                else if (failure.kind !== 'rejected') throw failure;
+                call.reject(failure);
+            }
         }
+        return ready;
     }
 
     async function post(calls) {
@@ -77,13 +86,8 @@ export function createWriteQueue(request) {
         const calls = waiting;
         waiting = [];
         try {
-            for (const left = [...calls]; left.length;) {
-                const ready = [];
-                for (const call of takeBatch(left)) {
-                    if (!call.bytes || (await uploadPhoto(call))) ready.push(call);
-                }
-                await post(ready);
-            }
+            const left = [...calls];
+            while (left.length) await post(await uploadPhotos(takeBatch(left)));
         } catch (failure) {
             // Those already settled keep their result.
             calls.forEach(({ reject }) => reject(failure));
