@@ -36,3 +36,9 @@ export async function pullPages(client, since = null) {
 }
 
 export const pullAll = async (client) => (await pullPages(client)).flatMap(({ records }) => records);
+
+// Shorter than the longest wait, so a wait that runs its full time fails the test.
+export const BEFORE_WAIT_ENDS = { timeout: 11_500 };
+
+export const failureKinds = async (calls) =>
+    (await Promise.allSettled(calls)).map(({ reason }) => reason?.kind);

@@ -5,7 +5,9 @@ import { createMemoryServer } from '../../dev/memory_sync.js';
 import { createHttpClient } from '../../sync/http_client.js';
 import { newToken, startTestServer } from '../support/server.js';
 import {
+    BEFORE_WAIT_ENDS,
     MB,
+    failureKinds,
     idsOf,
     newCipher,
     newPhoto,
@@ -26,8 +28,6 @@ const BACKENDS = {
 };
 
 const FAR_FUTURE = '2999-01-01T00:00:00.000Z';
-// Shorter than the longest wait, so a wait that runs its full time fails the test.
-const BEFORE_WAIT_ENDS = { timeout: 11_000 };
 
 for (const [name, start] of Object.entries(BACKENDS)) {
     describe(name, () => {
@@ -161,11 +161,8 @@ for (const [name, start] of Object.entries(BACKENDS)) {
 
         test('an oversized record or photo is rejected, and the others are taken', async () => {
             const records = [newRecord({ cipher: newCipher(8 * MB + 3) }), newPhoto(8 * MB + 1), newRecord()];
-            const results = await Promise.allSettled(records.map((record) => client.push(record)));
-            assert.deepEqual(
-                results.map(({ reason }) => reason?.kind),
-                ['rejected', 'rejected', undefined],
-            );
+            const kinds = await failureKinds(records.map((record) => client.push(record)));
+            assert.deepEqual(kinds, ['rejected', 'rejected', undefined]);
             assert.deepEqual(idsOf(await pullAll(client)), [records[2].id]);
         });
 
