@@ -13,8 +13,8 @@ const lengthOf = (step) => step.removed.length + step.inserted.length;
 // A run of typing, or of deleting, is one step. A keystroke only notes the newest text; the difference
 // is worked out once, when the run ends.
 export function createUndoHistory(now = Date.now) {
-    const past = [];
-    const future = [];
+    let past = [];
+    let future = [];
     let run = null;
 
     function endRun() {
@@ -41,7 +41,7 @@ export function createUndoHistory(now = Date.now) {
             run = { field, before, growth, keystrokes: 0 };
         }
         Object.assign(run, { after, at: now(), keystrokes: run.keystrokes + 1 });
-        future.length = 0;
+        future = [];
     }
 
     function travel(from, to, texts) {
@@ -53,8 +53,16 @@ export function createUndoHistory(now = Date.now) {
         return { field: step.field, text, caret: step.start + step.inserted.length };
     }
 
+    // Steps no longer fit a text that someone else has changed.
+    function forget(field) {
+        endRun();
+        past = past.filter((step) => step.field !== field);
+        future = future.filter((step) => step.field !== field);
+    }
+
     return {
         record,
+        forget,
         undo: (texts) => travel(past, future, texts),
         redo: (texts) => travel(future, past, texts),
         canUndo: () => run !== null || past.length > 0,

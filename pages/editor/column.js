@@ -1,0 +1,2 @@
+// Lines stay at a length that is easy to read, however wide the pane.
+export const COLUMN = { width: '100%', maxWidth: 660, alignSelf: 'center' };

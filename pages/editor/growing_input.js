@@ -1,0 +1,59 @@
+import { useRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { inBrowser } from '../../components/browser.js';
+import { useStyles } from '../../theme/use_styles.js';
+import { useTheme } from '../../theme/use_theme.js';
+
+// A bare field that wraps and grows with its text. With `onReturn`, Return calls that and adds no line.
+// A `secret` field keeps its words from spell checkers and from the keyboard's dictionary.
+export default function GrowingInput({ label, onReturn, secret, style, ...rest }) {
+    const { colors, dark } = useTheme();
+    const styles = useStyles(makeStyles);
+    const hasFocused = useRef(!rest.autoFocus);
+
+    function catchReturn(event) {
+        const { key, isComposing, keyCode } = event.nativeEvent;
+        // Safari marks the Return that ends a composition only by this code.
+        if (key !== 'Enter' || isComposing || keyCode === 229) return;
+        event.preventDefault();
+        onReturn();
+    }
+
+    // A browser starts a field that focuses itself at the beginning of its text; phones start at the end.
+    function startAtEnd({ target }) {
+        if (!hasFocused.current) target.setSelectionRange(target.value.length, target.value.length);
+        hasFocused.current = true;
+    }
+
+    const returnProps = inBrowser
+        ? { onKeyPress: catchReturn }
+        : { submitBehavior: 'submit', onSubmitEditing: () => onReturn() };
+    return (
+        <TextInput
+            multiline
+            aria-label={label}
+            // Browsers otherwise write the field's text to disk, to restore it with the tab.
+            autoComplete="off"
+            autoCorrect={!secret}
+            placeholderTextColor={colors.quiet}
+            cursorColor={colors.accent}
+            keyboardAppearance={dark ? 'dark' : 'light'}
+            onFocus={inBrowser ? startAtEnd : undefined}
+            style={[styles.input, style]}
+            {...(onReturn && returnProps)}
+            {...rest}
+        />
+    );
+}
+
+const makeStyles = (theme) =>
+    StyleSheet.create({
+        input: {
+            padding: 0,
+            paddingTop: 0,
+            textAlignVertical: 'top',
+            outlineStyle: 'solid',
+            outlineWidth: 0,
+            ...(inBrowser && { fieldSizing: 'content', caretColor: theme.colors.accent }),
+        },
+    });

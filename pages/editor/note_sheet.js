@@ -1,0 +1,94 @@
+import { useCallback, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { inBrowser } from '../../components/browser.js';
+import { useStyles } from '../../theme/use_styles.js';
+import { COLUMN } from './column.js';
+import Marks from './find/marks.js';
+import NoteField from './note_field.js';
+import StatusLine from './status_line.js';
+
+const EDGE = 52;
+
+// The part of a note that scrolls. The children go between the title and the body.
+export default function NoteSheet({ writing, marks, secret, children }) {
+    const styles = useStyles(makeStyles);
+    const frame = useRef(null);
+    const scroller = useRef(null);
+    const sheet = useRef(null);
+    const hasScrolled = useRef(false);
+
+    const scrollTo = useCallback((y) => {
+        hasScrolled.current = true;
+        scroller.current.scrollTo({ y: Math.max(0, y), animated: false });
+    }, []);
+
+    function returnToBookmark() {
+        if (!hasScrolled.current && writing.scrollY() > 0) scrollTo(writing.scrollY());
+    }
+
+    function noteScroll({ nativeEvent }) {
+        hasScrolled.current = true;
+        writing.noteScroll(nativeEvent.contentOffset.y);
+    }
+
+    const reveal = useCallback(
+        (windowY) => {
+            const { top, bottom, height } = frame.current.getBoundingClientRect();
+            hasScrolled.current = true;
+            if (windowY > top + EDGE && windowY < bottom - EDGE) return;
+            scrollTo(windowY - sheet.current.getBoundingClientRect().top - height / 3);
+        },
+        [scrollTo],
+    );
+
+    return (
+        <View ref={frame} collapsable={false} style={styles.frame}>
+            <ScrollView
+                ref={scroller}
+                keyboardDismissMode="interactive"
+                keyboardShouldPersistTaps="handled"
+                scrollEventThrottle={100}
+                onScroll={noteScroll}
+                onContentSizeChange={returnToBookmark}
+                style={styles.scroller}
+                contentContainerStyle={styles.grow}
+            >
+                <View ref={sheet} collapsable={false} style={styles.sheet}>
+                    <NoteField
+                        writing={writing}
+                        field="title"
+                        label="Title"
+                        placeholder="Title"
+                        enterKeyHint="next"
+                        secret={secret}
+                        onReturn={() => writing.place('body', { start: 0 })}
+                        style={styles.title}
+                    />
+                    <StatusLine writing={writing} />
+                    {children}
+                    <View style={styles.grow}>
+                        {marks && <Marks {...marks} onReveal={reveal} />}
+                        <NoteField
+                            writing={writing}
+                            field="body"
+                            label="Note text"
+                            placeholder="Start writing"
+                            secret={secret}
+                            style={styles.body}
+                        />
+                    </View>
+                </View>
+            </ScrollView>
+        </View>
+    );
+}
+
+const makeStyles = (theme) =>
+    StyleSheet.create({
+        frame: { flex: 1 },
+        grow: { flexGrow: 1 },
+        scroller: { ...(inBrowser && { scrollPaddingBottom: EDGE }) },
+        sheet: { ...COLUMN, flexGrow: 1, paddingHorizontal: 16, paddingTop: 8, gap: 12 },
+        title: { ...theme.text.heading, color: theme.colors.accent },
+        body: { ...theme.text.body, position: 'relative', flexGrow: 1, flexShrink: 0, paddingBottom: EDGE },
+    });
