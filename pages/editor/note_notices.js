@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore, useVaultValue } from '../../components/app_context.js';
 import Notice from '../../components/notice.js';
 import { useGo } from '../../components/use_go.js';
-import { COLUMN } from './column.js';
+import { PADDED_COLUMN } from './column.js';
 
 // The conflict copy to settle from this note: itself, while its own note is still there, or else its first copy.
 function copyToSettle(vault, id) {
@@ -44,4 +44,4 @@ export default function NoteNotices({ writing, id }) {
     );
 }
 
-const styles = StyleSheet.create({ notices: { ...COLUMN, paddingHorizontal: 16, paddingBottom: 8, gap: 8 } });
+const styles = StyleSheet.create({ notices: { ...PADDED_COLUMN, paddingBottom: 8, gap: 8 } });

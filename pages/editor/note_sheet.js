@@ -2,7 +2,7 @@ import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { inBrowser } from '../../components/browser.js';
 import { useStyles } from '../../theme/use_styles.js';
-import { COLUMN } from './column.js';
+import { PADDED_COLUMN } from './column.js';
 import Marks from './find/marks.js';
 import NoteField from './note_field.js';
 import StatusLine from './status_line.js';
@@ -88,7 +88,7 @@ const makeStyles = (theme) =>
         frame: { flex: 1 },
         grow: { flexGrow: 1 },
         scroller: { ...(inBrowser && { scrollPaddingBottom: EDGE }) },
-        sheet: { ...COLUMN, flexGrow: 1, paddingHorizontal: 16, paddingTop: 8, gap: 12 },
+        sheet: { ...PADDED_COLUMN, flexGrow: 1, paddingTop: 8, gap: 12 },
         title: { ...theme.text.heading, color: theme.colors.accent },
         body: { ...theme.text.body, position: 'relative', flexGrow: 1, flexShrink: 0, paddingBottom: EDGE },
     });

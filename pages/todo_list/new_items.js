@@ -15,7 +15,7 @@ const isTooLong = (line) => !isShortEnough(line);
 // item that the list hides and the field goes on editing.
 function createNewItems(vault, listId) {
     const store = createStore({ text: '', error: null, parkedId: null, lastAddedId: null });
-    const inTurn = createTurns();
+    const inTurn = createTurns(null);
     let parkedText = '';
     let savesUnderWay = 0;
 

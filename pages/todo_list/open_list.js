@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useVault, useVaultValue } from '../../components/app_context.js';
 import { useGo } from '../../components/use_go.js';
-import { COLUMN } from '../editor/column.js';
+import { PADDED_COLUMN } from '../editor/column.js';
 import AddField from './add_field.js';
 import ListTitle from './list_title.js';
 import ListToolbar from './list_toolbar.js';
@@ -35,5 +35,5 @@ export default function OpenList({ id, at }) {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    top: { ...COLUMN, paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12, gap: 10 },
+    top: { ...PADDED_COLUMN, paddingTop: 8, paddingBottom: 12, gap: 10 },
 });

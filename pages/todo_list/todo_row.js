@@ -6,6 +6,7 @@ import SwipeToDelete from '../../components/swipe_to_delete.js';
 import Text from '../../components/text.js';
 import Touchable from '../../components/touchable.js';
 import { useStyles } from '../../theme/use_styles.js';
+import { PADDED_COLUMN } from '../editor/column.js';
 import DragHandle from './drag_handle.js';
 import { heldField } from './held_fields.js';
 import { makeRowStyles, tickIcon } from './row_styles.js';
@@ -34,7 +35,7 @@ function TodoRow({ item, actions, drag, secret, isFound }) {
 
     return (
         <View dataSet={{ todo: id }} style={[styles.row, isLifted && styles.lifted]}>
-            <SwipeToDelete radius={12} enabled={!isEditing && !isLifted} onDelete={() => actions.remove(id)}>
+            <SwipeToDelete radius={12} enabled={!isEditing} onDelete={() => actions.remove(id)}>
                 <View
                     ref={card}
                     onContextMenu={openMenuAtPointer}
@@ -72,7 +73,7 @@ export default memo(TodoRow);
 
 const makeStyles = (theme) =>
     StyleSheet.create({
-        row: { paddingBottom: 12 },
+        row: { ...PADDED_COLUMN, paddingBottom: 12 },
         lifted: { opacity: 0 },
         found: {
             outlineStyle: 'solid',

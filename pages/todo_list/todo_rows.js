@@ -5,7 +5,7 @@ import { useStore, useVaultValue } from '../../components/app_context.js';
 import { inBrowser } from '../../components/browser.js';
 import EmptyState from '../../components/empty_state.js';
 import { useStable } from '../../components/use_stable.js';
-import { COLUMN } from '../editor/column.js';
+import { PADDED_COLUMN } from '../editor/column.js';
 import { createDrag, withItemAt } from './drag.js';
 import LiftedCard from './lifted_card.js';
 import ProgressStrip from './progress_strip.js';
@@ -74,7 +74,14 @@ export default function TodoRows({ listId, at, adding, secret }) {
         ),
         [actions, drag, secret, foundId],
     );
-    const header = useMemo(() => <ProgressStrip listId={listId} />, [listId]);
+    const header = useMemo(
+        () => (
+            <View style={PADDED_COLUMN}>
+                <ProgressStrip listId={listId} />
+            </View>
+        ),
+        [listId],
+    );
 
     return (
         <View ref={frame} collapsable={false} style={styles.fill}>
@@ -92,23 +99,12 @@ export default function TodoRows({ listId, at, adding, secret }) {
                 ListEmptyComponent={
                     <EmptyState {...(all.some((item) => item.done) ? ALL_DONE : NOTHING_YET)} />
                 }
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode={inBrowser ? 'none' : 'on-drag'}
+                {...(!inBrowser && { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' })}
                 style={styles.fill}
-                contentContainerStyle={styles.content}
             />
             {lifted.item && <LiftedCard item={lifted.item} box={lifted.box} top={drag.top} />}
         </View>
     );
 }
 
-const styles = StyleSheet.create({
-    fill: { flex: 1 },
-    content: {
-        ...COLUMN,
-        boxSizing: 'border-box',
-        marginHorizontal: 'auto',
-        paddingHorizontal: 16,
-        paddingBottom: 4,
-    },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });
