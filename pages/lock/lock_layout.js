@@ -18,6 +18,13 @@ export default function LockLayout({ children }) {
 }
 
 const styles = StyleSheet.create({
-    column: { flexGrow: 1, padding: 16, alignItems: 'center', justifyContent: 'center', gap: 8 },
+    column: {
+        flexGrow: 1,
+        paddingHorizontal: 16,
+        paddingVertical: 4,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 8,
+    },
     roomy: { gap: 20 },
 });

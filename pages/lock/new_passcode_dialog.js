@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { PASSCODE_DIGITS } from '../../vault/locks/passcode.js';
 import { Refusal } from '../../vault/refusal.js';
 import PadDialog from './pad_dialog.js';
+import { useCloseOnLock } from './use_close_on_lock.js';
 
 // Takes a code twice, hands it to `save`, and closes with true.
 export default function NewPasscodeDialog({ title, save, onClose }) {
     const [first, setFirst] = useState(null);
+    useCloseOnLock(onClose);
 
     async function submit(code) {
         if (!first) {

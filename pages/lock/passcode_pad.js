@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     pad: { alignItems: 'center', outlineStyle: 'solid', outlineWidth: 0 },
     busy: { pointerEvents: 'none' },
     line: { textAlign: 'center', fontVariant: ['tabular-nums'] },
-    dots: { marginTop: 20, marginBottom: 28 },
+    dots: { marginTop: 16, marginBottom: 24 },
 });

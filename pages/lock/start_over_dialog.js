@@ -21,7 +21,7 @@ export default function StartOverDialog({ onClose }) {
     return (
         <Dialog
             title="Forgot your passcode?"
-            message="A passcode cannot be recovered. The only way on is to erase this device and start a new, empty library."
+            message="A passcode cannot be recovered. All you can do is erase this device and start a new, empty library."
             onClose={onClose}
             actions={[
                 { label: 'Cancel', onPress: () => onClose() },

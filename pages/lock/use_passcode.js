@@ -22,7 +22,7 @@ function createFlows(passcode, vault, dialogs) {
                 vault.unlock(vault.lockedWithin(ids), proof);
                 if (vault.lockedWithin(ids).length > 0) throw needsOtherPasscode();
             }
-            return Boolean(await askWith({ title: 'Unlock to go on', accept }));
+            return Boolean(await askWith({ title: 'Unlock to continue', accept }));
         },
 
         async change() {

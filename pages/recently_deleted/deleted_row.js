@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useVaultValue } from '../../components/app_context.js';
 import Button from '../../components/button.js';
 import { titleOf, TYPE_ICONS, TYPE_NAMES } from '../../components/describe_entry.js';
@@ -10,16 +10,21 @@ import { describePath } from '../search/describe_path.js';
 import { describeTimeLeft } from './time_left.js';
 import { useDeletedActions } from './use_deleted_actions.js';
 
+const ROOM_FOR_WORDS = 360;
+
 export default function DeletedRow({ id }) {
     const styles = useStyles(makeStyles);
     const actions = useDeletedActions();
     const entry = useVaultValue((vault) => vault.entry(id));
     const path = useVaultValue((vault) => describePath(vault, id));
     const inLockedFolder = useVaultValue((vault) => vault.entry(entry?.parentId)?.isLocked);
+    const { width, fontScale } = useWindowDimensions();
     if (!entry) return null;
 
     // A locked folder doesn't list what it holds, and deleting something must not put its name on show.
     const title = inLockedFolder ? `Locked ${TYPE_NAMES[entry.type]}` : titleOf(entry);
+    const narrow = width / fontScale < ROOM_FOR_WORDS;
+    const restore = { label: 'Restore', onPress: () => actions.restore(entry) };
     return (
         <View role="group" aria-label={title} style={styles.row}>
             {entry.isLocked ? (
@@ -40,12 +45,11 @@ export default function DeletedRow({ id }) {
                     {`${describeTimeLeft(entry.deletedAt)} · ${path}`}
                 </Text>
             </View>
-            <Button
-                kind="plain"
-                label="Restore"
-                onPress={() => actions.restore(entry)}
-                style={styles.restore}
-            />
+            {narrow ? (
+                <IconButton icon="restore" tone="accent" {...restore} />
+            ) : (
+                <Button kind="plain" style={styles.restore} {...restore} />
+            )}
             <IconButton
                 icon="delete-forever-outline"
                 label="Delete forever"

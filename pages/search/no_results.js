@@ -5,7 +5,7 @@ import EmptyState from '../../components/empty_state.js';
 
 function describe({ isBlank, done, error }, hasPasscode) {
     if (isBlank) {
-        const detail = 'Words can come in any order. Put "quotes" around a phrase.';
+        const detail = 'Words can come in any order.\nPut “quotes” around a phrase.';
         return { icon: 'magnify', message: 'Find any note, folder or to-do', detail };
     }
     if (error)

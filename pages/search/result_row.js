@@ -34,7 +34,7 @@ export default memo(function ResultRow({ id, query, onOpen }) {
                 <MarkedText
                     kind="title"
                     tone={entry.type === 'folder' ? 'text' : 'accent'}
-                    numberOfLines={1}
+                    numberOfLines={2}
                     pieces={match && entry.title ? match.title : [{ text: title }]}
                 />
                 {Boolean(snippet) && <MarkedText kind="small" numberOfLines={2} pieces={match.snippet} />}

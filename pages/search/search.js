@@ -9,6 +9,7 @@ import Text from '../../components/text.js';
 import { useDialogs } from '../../components/use_dialogs.js';
 import { useGo, usePlace } from '../../components/use_go.js';
 import { useKeys } from '../../components/use_keys.js';
+import { useLayout } from '../../components/use_layout.js';
 import NoResults from './no_results.js';
 import { openAtMatch } from './open_at_match.js';
 import ResultRow from './result_row.js';
@@ -23,6 +24,8 @@ function describeCount({ results, more, done }) {
         : countOf(results.length, 'result');
 }
 
+const UNDER_KEYBOARD = { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' };
+
 const keyOf = ({ id }) => id;
 
 // The query lives only in this component's state: never in storage, the address or the browser's history.
@@ -30,6 +33,7 @@ export default function Search() {
     const vault = useVault();
     const go = useGo();
     const { attempt } = useDialogs();
+    const { panes } = useLayout();
     const onThisTab = usePlace(({ tab }) => tab === 'Search');
     const [query, setQuery] = useState('');
     const found = useSearch(query, { paused: !onThisTab });
@@ -80,7 +84,7 @@ export default function Search() {
                 onKeyPress={onFieldKey}
                 blurOnSubmit={!inBrowser}
                 onSubmitEditing={() => inBrowser && focusResult(0)}
-                style={styles.field}
+                style={[styles.field, panes === 1 && styles.fieldAtTop]}
             />
             <Text kind="detail" role="status" aria-live="polite" style={styles.count}>
                 {describeCount(found)}
@@ -97,8 +101,7 @@ export default function Search() {
                     renderItem={renderItem}
                     estimatedItemSize={110}
                     drawDistance={120}
-                    keyboardShouldPersistTaps="handled"
-                    keyboardDismissMode={inBrowser ? 'none' : 'on-drag'}
+                    {...(!inBrowser && UNDER_KEYBOARD)}
                     style={styles.fill}
                 />
             )}
@@ -109,5 +112,6 @@ export default function Search() {
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     field: { marginTop: 4, marginHorizontal: 16 },
+    fieldAtTop: { marginTop: 12 },
     count: { marginHorizontal: 16, marginVertical: 11 },
 });

@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         justifyContent: 'space-between',
     },
-    target: { padding: 2, borderRadius: 10, outlineOffset: 1 },
-    swatch: { width: 40, height: 40, borderRadius: 8, alignItems: 'center', justifyContent: 'center' },
+    target: { width: 44, flexShrink: 1, padding: 2, borderRadius: 10, outlineOffset: 1 },
+    swatch: { height: 40, borderRadius: 8, alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,8 +3,8 @@ import Text from '../../components/text.js';
 import Touchable from '../../components/touchable.js';
 import { useStyles } from '../../theme/use_styles.js';
 
-// A row of segments, one of them chosen. `options` maps each value to its words.
-export default function Choice({ label, options, value, onChange }) {
+// A row of segments, one of them chosen. `options` maps each value to its words. A `fixed` one can't change.
+export default function Choice({ label, options, value, fixed, onChange }) {
     const styles = useStyles(makeStyles);
     return (
         <View role="radiogroup" aria-label={label} style={styles.row}>
@@ -16,6 +16,7 @@ export default function Choice({ label, options, value, onChange }) {
                         filled
                         role="radio"
                         aria-checked={chosen}
+                        disabled={fixed && !chosen}
                         onPress={() => onChange(option)}
                         style={[styles.segment, chosen && styles.chosen]}
                     >

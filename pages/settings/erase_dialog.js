@@ -4,6 +4,7 @@ import Dialog from '../../components/dialog.js';
 import { useSubmit } from '../../components/dialogs/use_submit.js';
 import ErrorText from '../../components/error_text.js';
 import Text from '../../components/text.js';
+import { useCloseOnLock } from '../lock/use_close_on_lock.js';
 import Choice from './choice.js';
 import { describeErasing } from './erase_wording.js';
 
@@ -29,9 +30,9 @@ export default function EraseDialog({ proof, onClose }) {
     const { run, busy, error, clearError } = useSubmit(session.erase, onClose);
     const reachesOthers = sync.mode === 'on';
     const scope = reachesOthers ? chosen : 'device';
+    useCloseOnLock(onClose);
 
     function choose(next) {
-        if (busy) return;
         setChosen(next);
         clearError();
     }
@@ -45,7 +46,13 @@ export default function EraseDialog({ proof, onClose }) {
                 { label: CONFIRM[scope], kind: 'danger', busy, onPress: () => run(scope) },
             ]}
         >
-            {reachesOthers && <Choice label="Delete from" options={SCOPES} value={scope} onChange={choose} />}
+            <Choice
+                label="Delete from"
+                options={SCOPES}
+                value={scope}
+                fixed={busy || !reachesOthers}
+                onChange={choose}
+            />
             {describeErasing(scope, counts, sync).map((paragraph, index) => (
                 <Text key={index} tone={index > 0 ? 'quiet' : 'text'}>
                     {paragraph}
