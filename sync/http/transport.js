@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { SyncFailure } from '../sync_failure.js';
 
-const SILENCE_MS = 15_000;
+const IDLE_TIMEOUT_MS = 15_000;
 const USUAL_PAUSE_MS = 5_000;
 const LONGEST_PAUSE_MS = 3_600_000;
 
@@ -31,49 +31,56 @@ function failureOf({ status, headers, data }, isOurs) {
     return new SyncFailure('refused', said ?? `The server refused to sync (error ${status}).`);
 }
 
-// Gives request(config), which resolves to the body of a success and throws a SyncFailure otherwise.
-// With `mayBeAbsent`, our server's 404 resolves to null.
+// Returns request(config), which resolves to the response body or throws a SyncFailure.
+// With `config.mayBeAbsent`, a 404 from the API resolves to null.
 export function createTransport({ address, token }) {
     const http = axios.create({
         baseURL: address,
-        headers: { Authorization: `Bearer ${token}` },
+        // Without no-cache, the browser's cache lock serializes two windows' identical long polls.
+        headers: { Authorization: `Bearer ${token}`, 'Cache-Control': 'no-cache' },
         maxRedirects: 0,
         validateStatus: null,
         withXSRFToken: false,
     });
 
-    // The timeout counts silence, not the whole call, so a large one can finish on a slow link.
-    async function exchange({ signal, ...config }) {
-        const call = new AbortController();
-        const abort = () => call.abort();
+    // Each progress event resets the timeout, so a large transfer can finish on a slow connection.
+    async function sendRequest({ signal, ...config }) {
+        const controller = new AbortController();
+        const abortRequest = () => controller.abort();
         let timer;
-        let isOver = false;
-        function heard() {
+        let isSettled = false;
+        function resetTimeout() {
             clearTimeout(timer);
-            if (!isOver) timer = setTimeout(abort, SILENCE_MS);
+            if (!isSettled) timer = setTimeout(abortRequest, IDLE_TIMEOUT_MS);
         }
-        heard();
-        if (signal?.aborted) abort();
-        signal?.addEventListener('abort', abort);
+        resetTimeout();
+        if (signal?.aborted) abortRequest();
+        signal?.addEventListener('abort', abortRequest);
         try {
-            const progress = { onUploadProgress: config.data && heard, onDownloadProgress: heard };
-            return await http.request({ ...config, ...progress, signal: call.signal });
+            return await http.request({
+                ...config,
+                onUploadProgress: config.data && resetTimeout,
+                onDownloadProgress: resetTimeout,
+                signal: controller.signal,
+            });
         } catch {
             if (signal?.aborted) throw new SyncFailure('aborted', 'Sync was stopped.');
-            if (call.signal.aborted) throw new SyncFailure('timeout', 'The server took too long to answer.');
+            if (controller.signal.aborted) {
+                throw new SyncFailure('timeout', 'The server took too long to answer.');
+            }
             throw new SyncFailure('offline', "The server can't be reached.");
         } finally {
-            isOver = true;
+            isSettled = true;
             clearTimeout(timer);
-            signal?.removeEventListener('abort', abort);
+            signal?.removeEventListener('abort', abortRequest);
         }
     }
 
     return async ({ mayBeAbsent, ...config }) => {
-        const response = await exchange(config);
-        const isOurs = Boolean(response.headers['foldaway-api']);
-        if (isOurs && response.status < 300) return response.data;
-        if (isOurs && response.status === 404 && mayBeAbsent) return null;
-        throw failureOf(response, isOurs);
+        const response = await sendRequest(config);
+        const isApiResponse = Boolean(response.headers['foldaway-api']);
+        if (isApiResponse && response.status < 300) return response.data;
+        if (isApiResponse && response.status === 404 && mayBeAbsent) return null;
+        throw failureOf(response, isApiResponse);
     };
 }

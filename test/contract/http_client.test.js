@@ -75,6 +75,26 @@ test("a stranger's answer passes neither for a photo, nor for its upload, nor fo
     assert.deepEqual(await failureKinds(calls), ['refused', 'refused', 'refused']);
 });
 
+async function capturePullRequest(t, options) {
+    const client = await clientOf(t, (request, response) =>
+        response.writeHead(200, OURS).end('{"records":[]}'),
+    );
+    const requestEvent = once(client.server, 'request');
+    await client.pull(null, options);
+    const [request] = await requestEvent;
+    return request;
+}
+
+test('a pull clamps `wait` to 12 s', async (t) => {
+    const request = await capturePullRequest(t, { wait: 60 });
+    assert.equal(request.url, '/changes?wait=12');
+});
+
+test('a pull bypasses the browser cache', async (t) => {
+    const request = await capturePullRequest(t);
+    assert.equal(request.headers['cache-control'], 'no-cache');
+});
+
 test('a lost connection is offline, and no later part of the batch is sent', async (t) => {
     let requests = 0;
     const client = await clientOf(t, (request) => (requests++, request.destroy()));
