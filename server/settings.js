@@ -13,7 +13,6 @@ const environment = z.object({
     HOST: z.string().default('127.0.0.1'),
     PORT: whole(0).max(65535).default(8080),
     WEB_DIR: z.string().default(resolve(import.meta.dirname, '../dist')),
-    OTHER_SERVERS: z.string().default('https: http://localhost:* http://127.0.0.1:*'),
     TRUSTED_PROXIES: z.string().default('loopback'),
     SPACE_QUOTA_MB: whole(1).default(5 * 1024),
     REQUESTS_PER_MINUTE: whole(1).default(12_000),
@@ -29,8 +28,8 @@ export function loadEnvFile() {
 }
 
 export function readSettings(variables) {
-    const given = Object.entries(variables).filter(([, value]) => value !== '');
-    const { data, error } = environment.safeParse(Object.fromEntries(given));
+    const nonEmptyEntries = Object.entries(variables).filter(([, value]) => value !== '');
+    const { data, error } = environment.safeParse(Object.fromEntries(nonEmptyEntries));
     if (error) throw new Error(error.issues.map(({ path, message }) => `${path}: ${message}.`).join('\n'));
     return {
         databaseUrl: data.DATABASE_URL,
@@ -38,7 +37,6 @@ export function readSettings(variables) {
         host: data.HOST,
         port: data.PORT,
         webDir: resolve(data.WEB_DIR),
-        otherServers: data.OTHER_SERVERS.split(/[\s,]+/).filter((source) => source && source !== 'none'),
         trustedProxies: data.TRUSTED_PROXIES,
         quota: data.SPACE_QUOTA_MB * MB,
         requestsPerMinute: data.REQUESTS_PER_MINUTE,

@@ -6,7 +6,7 @@ import { HttpError } from './http_error.js';
 
 const CONTENT_HASH = /[.-][0-9a-f]{8,}[.@-]/;
 
-const contentPolicy = (otherServers) => ({
+const CONTENT_POLICY = {
     defaultSrc: ["'none'"],
     // The passcode hash is WebAssembly.
     scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
@@ -16,12 +16,11 @@ const contentPolicy = (otherServers) => ({
     fontSrc: ["'self'"],
     workerSrc: ["'self'"],
     manifestSrc: ["'self'"],
-    // Settings can point the app at a server other than the page's own.
-    connectSrc: ["'self'", 'blob:', 'data:', ...otherServers],
+    connectSrc: ["'self'", 'blob:', 'data:'],
     baseUri: ["'none'"],
     formAction: ["'none'"],
     frameAncestors: ["'none'"],
-});
+};
 
 function setCaching(response, file) {
     const neverChanges = CONTENT_HASH.test(basename(file));
@@ -35,7 +34,7 @@ const wantsPage = ({ method, headers }) =>
 export async function serveWebApp(app, { settings }) {
     const isBuilt = existsSync(settings.webDir);
     await app.register(helmet, {
-        contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(settings.otherServers) },
+        contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
         strictTransportSecurity: { includeSubDomains: false },
         xFrameOptions: { action: 'deny' },
     });

@@ -14,16 +14,17 @@ const HEADERS = {
     'X-Content-Type-Options': 'nosniff',
 };
 
+// Phones need no CORS and the web app is same-origin. Only the development build is cross-origin.
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+
 const tooMany = (message, { ttlInSeconds }) =>
     new HttpError(429, message, { headers: { 'Retry-After': ttlInSeconds } });
 
 export async function serveApi(app, { settings, database, wakeups }) {
-    // A web app on any origin may sync here. That gives away nothing, since there are no cookies:
-    // a page reaches only the space whose token it already holds.
     await app.register(cors, {
-        origin: '*',
+        origin: LOOPBACK_ORIGIN,
         methods: ['GET', 'PUT', 'POST', 'DELETE'],
-        allowedHeaders: ['Authorization', 'Content-Type', 'If-Match', 'If-None-Match'],
+        allowedHeaders: ['Authorization', 'Cache-Control', 'Content-Type', 'If-Match', 'If-None-Match'],
         exposedHeaders: 'Foldaway-Api, Retry-After',
         maxAge: 86_400,
         strictPreflight: false,
@@ -44,11 +45,11 @@ export async function serveApi(app, { settings, database, wakeups }) {
         if (!settings.newSpacesPerHour) throw new HttpError(403, "This server doesn't take new users.");
         const rate = await countNewSpace(request);
         if (rate.isExceeded) throw tooMany('Sync was set up too many times from here. Try later.', rate);
-        // A device's first requests may arrive together, and only one of them makes the space.
+        // A device's first requests may be concurrent, and only one of them creates the space.
         if (!(await createSpace(database, request.space))) await countNewSpace(request, { refund: true });
     }
 
-    // Runs a change to the request's space, making the space first if this is its first one.
+    // Runs `change`. If `request.space` does not exist yet, creates it and retries.
     async function changeSpace(request, change) {
         let result = await change();
         if (result.absent) {

@@ -50,6 +50,7 @@ test("every address of the app gets its page, under a policy that runs only the 
         for (const rule of [
             "default-src 'none'",
             "script-src 'self' 'wasm-unsafe-eval'",
+            "connect-src 'self' blob: data:",
             "frame-ancestors 'none'",
         ]) {
             assert.ok(policy.includes(rule), `${path} lacks ${rule}`);
