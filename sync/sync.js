@@ -8,15 +8,17 @@ const LONGEST_RETRY_MS = 30_000;
 const SMALL_JOB = 20;
 const STATE_AFTER = { offline: 'offline', timeout: 'syncing', busy: 'syncing' };
 
-const sleep = (ms, signal) =>
+// Resolves after `delayMs`, or as soon as `signal` is aborted.
+const waitForDelay = (delayMs, signal) =>
     new Promise((resolve) => {
-        const timer = setTimeout(end, signal.aborted ? 0 : ms);
-        function end() {
+        const timer = setTimeout(stopWaiting, delayMs);
+        function stopWaiting() {
             clearTimeout(timer);
-            signal.removeEventListener('abort', end);
+            signal.removeEventListener('abort', stopWaiting);
             resolve();
         }
-        signal.addEventListener('abort', end);
+        signal.addEventListener('abort', stopWaiting);
+        if (signal.aborted) stopWaiting();
     });
 
 // Keeps a vault in step with a server. It makes one call at a time: a save interrupts the waiting pull.
@@ -75,13 +77,13 @@ export function createSync({ vault, client, network }) {
         await rounds.afterWait(signal, page);
         // A server that won't hold a pull must not be asked in a tight loop.
         if (page?.records.length === 0 && Date.now() - startedAt < FIRST_RETRY_MS)
-            await sleep(FIRST_RETRY_MS, waker.signal);
+            await waitForDelay(FIRST_RETRY_MS, waker.signal);
     }
 
     function backOff({ retryAfterMs }) {
-        if (retryAfterMs) return sleep(retryAfterMs, stopper.signal);
+        if (retryAfterMs) return waitForDelay(retryAfterMs, stopper.signal);
         const longest = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
-        return sleep(longest * (0.5 + Math.random() / 2), waker.signal);
+        return waitForDelay(longest * (0.5 + Math.random() / 2), waker.signal);
     }
 
     async function run({ signal }) {
