@@ -10,6 +10,7 @@ export function createModel() {
     const words = new Map();
     const photoWords = new Map();
     const faults = [];
+    const purgedRecordIds = new Set();
     const model = { words, rewritten: new Set(), everUnlocked: new Set(), hasLostData: false };
 
     // `replaces` is the word that the user had on screen, and `locks` the passcodes that it was typed under.
@@ -32,7 +33,8 @@ export function createModel() {
             other.homes.has(recordId) &&
             !lineOf(entry).includes(other) &&
             !lineOf(other).includes(entry);
-        return model.rewritten.has(recordId) || [...words.values()].some(isRival);
+        const isPhotoOfPurgedNote = entry.kind === 'photo' && purgedRecordIds.has(recordId);
+        return isPhotoOfPurgedNote || model.rewritten.has(recordId) || [...words.values()].some(isRival);
     }
 
     function noteStored(entry, recordId) {
@@ -54,6 +56,7 @@ export function createModel() {
     // Called with all that any device ever commits. A photo's width is its word's number.
     model.observe = (records) => {
         for (const record of records) {
+            if (record.purged) purgedRecordIds.add(record.id);
             if (valueOf(record, 'size')) photoWords.set(record.id, `w${valueOf(record, 'size').width}w`);
         }
         for (const record of records)

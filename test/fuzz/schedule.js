@@ -11,6 +11,7 @@ import { memoryServer } from './servers.js';
 import { createUser } from './user_actions.js';
 
 const MOST_ROUNDS_TO_SETTLE = 6;
+const INITIAL_ACTIONS = ['make a folder', 'write a note', 'write a note', 'dictate a to-do'];
 
 function createWorld(seed, givenServer) {
     const random = createRandom(seed);
@@ -112,11 +113,24 @@ async function settle(world) {
     }
 }
 
-// Plays one seeded story of three to five devices. A failure carries the story as `log`.
+// Gives the devices records in common, so that their edits collide from the first step.
+async function createInitialLibrary(world) {
+    const [author] = world.devices;
+    world.isCalm = true;
+    for (const actionName of INITIAL_ACTIONS) {
+        const actions = createUser(author, world).filter(([, name]) => name === actionName);
+        await perform(world, author, actions);
+    }
+    for (const device of world.devices) if (device.keys === world.keys) await syncOrJoin(world, device);
+    world.isCalm = false;
+}
+
+// Runs the schedule for `seed` on three to five devices. A thrown error has the action log in `log`.
 export async function runSchedule(seed, server) {
     const world = createWorld(seed, server);
     for (const device of world.devices) await device.launch();
     try {
+        await createInitialLibrary(world);
         for (let steps = 40 + world.random.below(80); steps > 0; steps--) await step(world);
         await settle(world);
         await checkOutcome(world);
