@@ -2,10 +2,10 @@ import { createSync } from '../sync/sync.js';
 import { Refusal } from '../vault/refusal.js';
 import { createTurns } from '../vault/turns.js';
 import { openLastSync } from './last_sync.js';
+import { startLocalPurge } from './local_purge.js';
 import { addressOf } from './server_address.js';
 import { createStore } from './store.js';
 
-const PURGE_AFTER_MS = 3000;
 const AT_REST = {
     state: 'idle',
     lastSyncAt: null,
@@ -22,7 +22,7 @@ export function createSyncControl({ parts, keyring, account }) {
     const store = createStore({ ...AT_REST, mode: 'off', address: parts.server.address });
     let attached = null;
     let running = null;
-    let purgeTimer;
+    let stopLocalPurge;
 
     function wantedMode() {
         const ring = keyring.get();
@@ -86,13 +86,11 @@ export function createSyncControl({ parts, keyring, account }) {
         },
         async attach(vault, token) {
             attached = { vault, token, lastSync: await openLastSync(parts, vault.id) };
-            // Where there is a server the engine purges, by the server's clock. A failure waits for the next launch.
-            const purge = () => keyring.get().hasSynced || vault.purgeExpired().catch(() => {});
-            purgeTimer = setTimeout(purge, PURGE_AFTER_MS);
+            stopLocalPurge = startLocalPurge(vault, () => store.getState().mode === 'on');
             return refresh();
         },
         detach() {
-            clearTimeout(purgeTimer);
+            stopLocalPurge?.();
             attached = null;
             return refresh();
         },
