@@ -3,32 +3,62 @@ import { addressOf, placeAt, withIdsOnly } from './addresses.js';
 import { openPage } from './go.js';
 import { ROUTES } from './routes.js';
 
-// React Navigation's own linking adds an entry only when a stack grows. Ours stays short while the user goes
-// from folder to folder and note to note, so each entry holds its place instead.
+// React Navigation's linking pushes a history entry only when a stack grows, and our stack has a fixed depth.
+// Each history entry therefore stores its own `location`, and the `previousLocation` that it was pushed from.
 
-const isEntryFor = (place) =>
-    JSON.stringify(window.history.state?.place) === JSON.stringify(withIdsOnly(place));
+const isSameLocation = (stored, location) => JSON.stringify(stored) === JSON.stringify(withIdsOnly(location));
 
-export function readHistory(go, vault) {
-    const { place, vaultId } = window.history.state ?? {};
-    if (!place) go.to(placeAt(window.location.pathname, ROUTES, vault), { replace: true });
-    else if (vaultId === go.getState().vaultId && !isEntryFor(go.getState())) {
-        const known = place.open.filter((page) => ROUTES.some(({ name }) => name === page.name));
-        go.to({ ...place, open: known.map(({ name, params }) => openPage(name, params)) }, { replace: true });
+const hasRoute = (page) => ROUTES.some(({ name }) => name === page.name);
+
+// Navigates to the current history entry. An entry with another `vaultId` is ignored.
+export function restoreFromHistory(go, vault) {
+    const { location, vaultId } = window.history.state ?? {};
+    if (!location) {
+        go.to(placeAt(window.location.pathname, ROUTES, vault), { replace: true });
+    } else if (vaultId === vault.id && !isSameLocation(location, go.getState())) {
+        const open = location.open.filter(hasRoute).map(({ name, params }) => openPage(name, params));
+        go.to({ ...location, open }, { replace: true });
     }
 }
 
-export function followHistory(go, vault) {
-    function write(replace) {
-        const place = go.getState();
-        const entry = { place: withIdsOnly(place), vaultId: place.vaultId };
-        const method = replace || isEntryFor(place) ? 'replaceState' : 'pushState';
-        window.history[method](entry, '', addressOf(place, ROUTES));
+// Keeps `go` and the browser's history in sync, in both directions. Returns the unsubscribe function.
+export function syncHistory(go, vault) {
+    let isBackPending = false;
+
+    function writeEntry({ replace, isBack }) {
+        const current = go.getState();
+        const { location, previousLocation } = window.history.state ?? {};
+        const entry = { location: withIdsOnly(current), vaultId: vault.id };
+        const url = addressOf(current, ROUTES);
+        if (replace || isSameLocation(location, current)) {
+            window.history.replaceState({ ...entry, previousLocation }, '', url);
+        } else if (isBack && isSameLocation(previousLocation, current)) {
+            isBackPending = true;
+            window.history.back();
+        } else {
+            window.history.pushState({ ...entry, previousLocation: location }, '', url);
+        }
     }
-    write(true);
-    const stops = [
-        go.subscribe(() => write(go.getState().replace)),
-        listen(window, 'popstate', () => readHistory(go, vault)),
-    ];
-    return () => stops.forEach((stop) => stop());
+
+    function handleLocationChange() {
+        if (!isBackPending) writeEntry(go.getState());
+    }
+
+    // history.back() is asynchronous, so the location may have changed again before its popstate event.
+    function handlePopState() {
+        if (isBackPending) {
+            isBackPending = false;
+            writeEntry(go.getState());
+        } else {
+            restoreFromHistory(go, vault);
+        }
+    }
+
+    writeEntry({ replace: true });
+    const unsubscribe = go.subscribe(handleLocationChange);
+    const removeListener = listen(window, 'popstate', handlePopState);
+    return () => {
+        unsubscribe();
+        removeListener();
+    };
 }

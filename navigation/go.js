@@ -21,10 +21,10 @@ let pagesOpened = 0;
 export const openPage = (name, params = {}) => ({ key: `page-${++pagesOpened}`, name, params });
 
 export function createGo({ store, vault, countPanes }) {
-    // With `replace`, the browser's history gets no new entry.
-    function to(change, { replace = false } = {}) {
+    // `replace` overwrites the browser's history entry. `isBack` pops it if the previous entry is the target.
+    function to(change, { replace = false, isBack = false } = {}) {
         const open = change.open ?? store.getState().open;
-        store.set({ ...change, itemId: open.findLast(isItem)?.params.id ?? null, replace });
+        store.set({ ...change, itemId: open.findLast(isItem)?.params.id ?? null, replace, isBack });
     }
 
     function folder(folderId, options) {
@@ -57,7 +57,7 @@ export function createGo({ store, vault, countPanes }) {
         folder,
         item,
         tab: (tab) => to({ tab, open: [] }),
-        up: () => folder(folderAbove(vault, store.getState().folderId)),
+        up: () => folder(folderAbove(vault, store.getState().folderId), { isBack: true }),
 
         newNote(folderId = null, { prefill } = {}) {
             const page = openPage('Note', { id: vault.newId(), folderId, isNew: true, prefill });
@@ -74,7 +74,7 @@ export function createGo({ store, vault, countPanes }) {
 
         back() {
             const behind = placeBehind(store.getState(), vault);
-            if (behind) to(behind);
+            if (behind) to(behind, { isBack: true });
         },
     };
 }

@@ -4,17 +4,25 @@ import { inBrowser } from '../components/browser.js';
 import { createStore } from '../session/store.js';
 import { GoContext } from '../components/use_go.js';
 import { countPanes } from '../components/use_layout.js';
-import { followHistory, readHistory } from './browser_history.js';
+import { restoreFromHistory, syncHistory } from './browser_history.js';
 import { createGo, HOME } from './go.js';
 
-function startGo({ vault, settings, lastPlace }) {
-    const resumed = lastPlace.getState().vaultId === vault.id;
-    const store = createStore(resumed ? lastPlace.getState() : { ...HOME, vaultId: vault.id });
+// Clears each page's `at` param, so that after an unlock a note restores its caret and not a search match.
+const clearSearchMatches = (location) => ({
+    ...location,
+    open: location.open.map((page) => ({ ...page, params: { ...page.params, at: undefined } })),
+});
+
+function initializeNavigation({ vault, settings, lastPlace }) {
+    const isResuming = lastPlace.getState().vaultId === vault.id;
+    const store = createStore(
+        isResuming ? clearSearchMatches(lastPlace.getState()) : { ...HOME, vaultId: vault.id },
+    );
     const go = createGo({ store, vault, countPanes });
-    const hasAddress = inBrowser && (window.history.state?.place || window.location.pathname !== '/');
+    const hasUrlLocation = inBrowser && (window.history.state?.location || window.location.pathname !== '/');
     const { appLock, lastTab } = settings.get();
-    if (hasAddress) readHistory(go, vault);
-    else if (!resumed && appLock && lastTab) go.tab(lastTab);
+    if (hasUrlLocation) restoreFromHistory(go, vault);
+    else if (!isResuming && appLock && lastTab) go.tab(lastTab);
     return go;
 }
 
@@ -22,9 +30,9 @@ function startGo({ vault, settings, lastPlace }) {
 export default function Places({ lastPlace, children }) {
     const vault = useVault();
     const { settings } = useSession();
-    const [go] = useState(() => startGo({ vault, settings, lastPlace }));
+    const [go] = useState(() => initializeNavigation({ vault, settings, lastPlace }));
 
-    useEffect(() => (inBrowser ? followHistory(go, vault) : undefined), [go, vault]);
+    useEffect(() => (inBrowser ? syncHistory(go, vault) : undefined), [go, vault]);
     useEffect(() => {
         function remember() {
             const place = go.getState();

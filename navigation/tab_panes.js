@@ -35,7 +35,11 @@ export default function TabPanes({ route: { name: tab } }) {
     return (
         <Screen style={styles.panes}>
             {split && (
-                <View style={[styles.list, styles.roomy, panes === 3 && styles.wideList]}>
+                <View
+                    role="region"
+                    aria-label="List"
+                    style={[styles.list, styles.roomy, panes === 3 && styles.wideList]}
+                >
                     <List key={folderId} folderId={folderId} />
                 </View>
             )}
@@ -46,8 +50,8 @@ export default function TabPanes({ route: { name: tab } }) {
                         headerShown: false,
                         cardStyle: styles.fill,
                         animation: still ? 'none' : 'default',
-                        // Left on, the stack takes the focus from a new note's field as it opens.
-                        keyboardHandlingEnabled: false,
+                        // In a split layout, opening a result must not blur the search field.
+                        keyboardHandlingEnabled: !split,
                         ...(split && { gestureEnabled: false }),
                     }}
                 >
