@@ -9,7 +9,13 @@ export default function Header({ title, onBack, children }) {
             {onBack && <IconButton icon="arrow-left" label="Back" tone="text" onPress={() => onBack()} />}
             <View style={[styles.title, !onBack && styles.titleFirst]}>
                 {Boolean(title) && (
-                    <Text kind="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                    <Text
+                        kind="heading"
+                        role="heading"
+                        aria-level={1}
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={1.5}
+                    >
                         {title}
                     </Text>
                 )}

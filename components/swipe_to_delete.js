@@ -64,7 +64,7 @@ export default function SwipeToDelete({ id, onDelete, enabled = true, radius = 1
                     </Text>
                 </Touchable>
             )}
-            <GestureDetector gesture={gesture} touchAction="pan-y" userSelect="auto" enableContextMenu>
+            <GestureDetector gesture={gesture} touchAction="pan-y" userSelect="auto">
                 <Animated.View style={{ transform: [{ translateX: swipe.shift }] }}>
                     {children}
                     {open && (

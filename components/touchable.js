@@ -2,7 +2,16 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useStyles } from '../theme/use_styles.js';
 
 // The base of every control. A `filled` one keeps its own background and fades instead.
-export default function Touchable({ role = 'button', label, filled, disabled, onPress, style, ...rest }) {
+export default function Touchable({
+    role = 'button',
+    label,
+    filled,
+    disabled,
+    onPress,
+    style,
+    hoverStyle,
+    ...rest
+}) {
     const styles = useStyles(makeStyles);
 
     // Browsers press only real buttons with the space bar.
@@ -23,7 +32,7 @@ export default function Touchable({ role = 'button', label, filled, disabled, on
                 styles.focusRing,
                 filled && styles.ringOutside,
                 style,
-                (hovered || pressed) && (filled ? styles.faded : styles.hovered),
+                (hovered || pressed) && (hoverStyle ?? (filled ? styles.faded : styles.hovered)),
                 pressed && styles.pressed,
                 disabled && styles.disabled,
             ]}

@@ -28,7 +28,7 @@ function createDialogs(setShown, setToast) {
                 settle: () => resolve(result),
             };
             if (!inBrowser) Keyboard.dismiss();
-            setShown((shown) => [...shown, dialog]);
+            setShown((shown) => [...shown.filter((each) => each.Component !== Menu), dialog]);
         });
 
     const toast = (message, { undo } = {}) => setToast({ key: ++lastKey, message, undo });

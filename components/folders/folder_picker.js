@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useVaultValue } from '../app_context.js';
 import Breadcrumbs from '../breadcrumbs.js';
+import { inBrowser } from '../browser.js';
 import Dialog from '../dialog.js';
 import { useSubmit } from '../dialogs/use_submit.js';
 import ErrorText from '../error_text.js';
@@ -21,13 +22,15 @@ export default function FolderPicker({
 }) {
     const [folderId, setFolderId] = useState(startIn);
     const ids = useVaultValue((vault) => vault.subfolders(folderId));
+    const confirmButtonRef = useRef(null);
     const newFolder = useNewFolder();
     const { run, busy, error, clearError } = useSubmit(submit, onClose);
 
-    async function enter(id) {
+    async function enterFolder(id) {
         if (id === undefined || !(await mayEnter(id))) return;
         clearError();
         setFolderId(id);
+        if (inBrowser) confirmButtonRef.current.focus();
     }
 
     return (
@@ -37,19 +40,25 @@ export default function FolderPicker({
             onClose={onClose}
             actions={[
                 { label: 'Cancel', onPress: () => onClose() },
-                { label: confirmLabel, busy, dataSet: { firstFocus: true }, onPress: () => run(folderId) },
+                {
+                    ref: confirmButtonRef,
+                    label: confirmLabel,
+                    busy,
+                    dataSet: { firstFocus: true },
+                    onPress: () => run(folderId),
+                },
             ]}
         >
             <View style={styles.path}>
-                <Breadcrumbs folderId={folderId} onOpen={enter} style={styles.crumbs} />
+                <Breadcrumbs folderId={folderId} onOpen={enterFolder} style={styles.crumbs} />
                 <IconButton
                     icon="folder-plus-outline"
                     label="New folder"
-                    onPress={async () => enter(await newFolder(folderId))}
+                    onPress={async () => enterFolder(await newFolder(folderId))}
                 />
             </View>
             {ids.length > 0 ? (
-                <FolderChoices key={folderId} ids={ids} onPress={enter} />
+                <FolderChoices key={folderId} ids={ids} onPress={enterFolder} />
             ) : (
                 <View style={styles.none}>
                     <Text tone="quiet">No folders in here</Text>

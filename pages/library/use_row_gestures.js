@@ -11,6 +11,8 @@ export function useRowGestures({ actions, idsFor, firstItems }) {
     const dialogs = useDialogs();
     return {
         showMenu(id, event) {
+            // A mouse long press starts a drag. Only a touch long press opens the menu.
+            if (event.nativeEvent.type === 'mousedown') return;
             event.preventDefault();
             const first = firstItems(id);
             const [next, ...rest] = itemMenu(

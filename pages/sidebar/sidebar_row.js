@@ -15,6 +15,7 @@ export default function SidebarRow({ icon, label, active, folderId, kind, tone, 
             aria-selected={active}
             dataSet={{ ...drop.dataSet, row: folderId }}
             style={[styles.row, style, active && styles.active, drop.over && styles.dropOver]}
+            hoverStyle={!active && !drop.over && styles.hovered}
             {...rest}
         >
             <Icon name={icon} size={20} tone={active ? 'accent' : tone} />
@@ -37,6 +38,7 @@ const makeStyles = (theme) =>
             alignItems: 'center',
             gap: 10,
         },
+        hovered: { backgroundColor: theme.colors.card },
         active: { backgroundColor: theme.colors.selected },
         dropOver: {
             backgroundColor: theme.colors.accentSoft,

@@ -43,3 +43,6 @@ export async function backToList(page) {
 export async function enterPasscode(page, code) {
     await press(page, ...code, 'Continue');
 }
+
+// The modifiers that `Alt` in the key table maps to on this platform.
+export const ALT = process.platform === 'darwin' ? 'Control+Alt' : 'Alt';
