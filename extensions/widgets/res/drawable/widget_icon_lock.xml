@@ -1,0 +1,14 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="24"
+    android:viewportHeight="24">
+    <path
+        android:fillColor="#00000000"
+        android:pathData="M6,10h12a1,1 0 0 1 1,1v9a1,1 0 0 1 -1,1h-12a1,1 0 0 1 -1,-1v-9a1,1 0 0 1 1,-1zM8,10v-3a4,4 0 0 1 8,0v3M12,14.5v2"
+        android:strokeColor="#FFFFFF"
+        android:strokeLineCap="round"
+        android:strokeLineJoin="round"
+        android:strokeWidth="2" />
+</vector>
