@@ -23,6 +23,7 @@ export default {
         },
         // Libraries and Expo's template declare these for features that Foldaway doesn't use.
         blockedPermissions: [
+            'android.permission.ACCESS_WIFI_STATE',
             'android.permission.READ_EXTERNAL_STORAGE',
             'android.permission.WRITE_EXTERNAL_STORAGE',
             'android.permission.READ_MEDIA_IMAGES',
