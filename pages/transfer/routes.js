@@ -1,1 +1,3 @@
-export default [];
+import LazyTransfer from './lazy_transfer.js';
+
+export default [{ name: 'Transfer', path: 'import-and-export', component: LazyTransfer }];
