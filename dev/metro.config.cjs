@@ -1,7 +1,2 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.dirname(__dirname)];
-
-module.exports = config;
+// Metro's cache keys are relative to `projectRoot`, so one config lets both entry points share transforms.
+module.exports = require('../metro.config.cjs');

@@ -1,13 +1,6 @@
-import { runExpo } from './expo.js';
+import { exportBundles } from './expo.js';
 
-// Catches imports that only the web accepts. Hermes' compiler has no build for Linux on Arm.
-await runExpo([
-    'export',
-    '-p',
-    'ios',
-    '-p',
-    'android',
-    '--no-bytecode',
-    '--output-dir',
-    '.expo/phone_bundles',
-]);
+const OUTPUT_DIRECTORY = '.expo/phone_bundles';
+
+// Detects imports that resolve only on the web. The Hermes compiler has no build for Linux on Arm.
+await exportBundles(['-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY]);

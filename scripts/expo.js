@@ -1,10 +1,16 @@
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { runNode, startNode } from './processes.js';
 
 const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-// Expo's commands would otherwise report to Expo, check versions there and download its DevTools.
-const SELF_CONTAINED = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+// Disables Expo's telemetry, version checks and DevTools download.
+const OFFLINE_ENV = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
-export const startExpo = (args, env) => startNode([CLI, ...args], { ...SELF_CONTAINED, ...env });
-export const runExpo = (args, env) => runNode([CLI, ...args], { ...SELF_CONTAINED, ...env });
+// Metro's default is a single worker on a two-core machine.
+const WORKER_COUNT = Math.min(availableParallelism(), 6);
+
+export const startExpo = (args, env) => startNode([CLI, ...args], { ...OFFLINE_ENV, ...env });
+export const runExpo = (args, env) => runNode([CLI, ...args], { ...OFFLINE_ENV, ...env });
+
+export const exportBundles = (args) => runExpo(['export', '--max-workers', String(WORKER_COUNT), ...args]);

@@ -3,8 +3,9 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 import sirv from 'sirv';
 import { startCloudService } from '../../../dev/cloud_service.js';
-import { runExpo } from '../../../scripts/expo.js';
-import { ROOT, runNode } from '../../../scripts/processes.js';
+import { exportBundles } from '../../../scripts/expo.js';
+import { ROOT } from '../../../scripts/processes.js';
+import { exportWebApp, postprocessWebApp } from '../../../scripts/web/build_steps.js';
 import { startTestServer } from '../../support/server.js';
 
 // WebAuthn works on localhost, and not on 127.0.0.1.
@@ -18,8 +19,9 @@ async function serveDevBuild() {
 }
 
 async function buildAndServe() {
-    await runNode(['scripts/build.js']);
-    await runExpo(['export', 'dev', '--platform', 'web']);
+    await exportWebApp();
+    // The second export reads nearly every module from the transform cache that the first one filled.
+    await Promise.all([exportBundles(['--platform', 'web', 'dev']), postprocessWebApp()]);
     return serveDevBuild();
 }
 
