@@ -1,8 +1,9 @@
-// Native projects are made from the root's config. This one only names the app for Metro.
+// Native projects are generated from the root config. This one only describes the app to Metro.
 export default {
     name: 'Foldaway',
     slug: 'foldaway',
     scheme: 'foldaway',
     platforms: ['ios', 'android', 'web'],
-    web: { output: 'single', favicon: '../assets/icon.png' },
+    // Expo resolves `favicon` against the working directory, which is the repository root.
+    web: { output: 'single', favicon: 'public/icons/192.png' },
 };
