@@ -5,19 +5,22 @@ import { describeFailure, withRole } from '../server/store/database.js';
 // Debian's PostgreSQL knows a local user by its socket, and most others by loopback.
 const LOCAL_SERVER = ['postgres://127.0.0.1/postgres', 'postgres:///postgres?host=/var/run/postgresql'];
 
-const START_IT = 'Start PostgreSQL, or copy .env.example to .env and give its address as DATABASE_URL.';
-const SIGN_IN = `Copy .env.example to .env, and give DATABASE_URL a role that may create databases, with its password.
+const CONNECTION_HINT =
+    'Start PostgreSQL, or copy .env.example to .env and give its address as DATABASE_URL.';
+const AUTHENTICATION_HINT = `Copy .env.example to .env, and give DATABASE_URL a role that may create databases, with its password.
 To make such a role: sudo -u postgres createuser --createdb --pwprompt foldaway`;
 
 const withDatabase = (url, name) => url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 
-function explain(failures) {
-    const refusal = failures.findLast(
-        (error) => error instanceof pg.DatabaseError || /password/.test(error.message),
-    );
-    const cause = refusal ?? failures[0];
-    const problem = refusal ? 'PostgreSQL refused' : "PostgreSQL can't be reached";
-    return new Error(`${problem}: ${describeFailure(cause)}\n${refusal ? SIGN_IN : START_IT}`);
+const isPasswordMissing = (error) => /client password must be/.test(error.message);
+
+function createSetupError(errors) {
+    const serverError = errors.findLast((error) => error instanceof pg.DatabaseError);
+    if (serverError) return new Error(`PostgreSQL refused: ${serverError.message}\n${AUTHENTICATION_HINT}`);
+    if (errors.some(isPasswordMissing)) {
+        return new Error(`PostgreSQL requires a password.\n${AUTHENTICATION_HINT}`);
+    }
+    return new Error(`PostgreSQL is unreachable: ${describeFailure(errors[0])}\n${CONNECTION_HINT}`);
 }
 
 export async function runSql(url, text, values) {
@@ -30,25 +33,26 @@ export async function runSql(url, text, values) {
     }
 }
 
-// Runs `work(url)` on DATABASE_URL's server, or else on the local one. A failure's message is its fix.
-async function onServer(work) {
+// Calls `operation(url)` on the DATABASE_URL server, or by default the local one.
+async function runOnServer(operation) {
     loadEnvFile();
-    const failures = [];
-    const given = process.env.DATABASE_URL;
-    // The database that the setting names need not exist yet.
-    for (const url of given ? [given, withDatabase(given, 'postgres')] : LOCAL_SERVER) {
+    const errors = [];
+    const configuredUrl = process.env.DATABASE_URL;
+    // The database in `configuredUrl` may not exist yet.
+    const urls = configuredUrl ? [configuredUrl, withDatabase(configuredUrl, 'postgres')] : LOCAL_SERVER;
+    for (const url of urls) {
         try {
-            return await work(withRole(url));
+            return await operation(withRole(url));
         } catch (error) {
-            failures.push(error);
+            errors.push(error);
         }
     }
-    throw explain(failures);
+    throw createSetupError(errors);
 }
 
 // Makes the database unless it is there already, and gives its address.
 export const ensureDatabase = (name) =>
-    onServer(async (url) => {
+    runOnServer(async (url) => {
         const found = await runSql(url, 'SELECT FROM pg_database WHERE datname = $1', [name]);
         if (!found.length)
             await runSql(url, `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0`);
@@ -56,4 +60,4 @@ export const ensureDatabase = (name) =>
     });
 
 export const dropDatabase = (name) =>
-    onServer((url) => runSql(url, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`));
+    runOnServer((url) => runSql(url, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`));
