@@ -17,24 +17,26 @@ function createCloud(address) {
 }
 
 function createBiometrics(parts) {
-    const sensor = () => keySwitches.getState().biometrics;
+    // Read now, because the entry point replaces `parts.biometrics` with the object returned here.
+    const browserBiometrics = parts.biometrics;
+    const getSensorMode = () => keySwitches.getState().biometrics;
     const standIn = {
-        isAvailable: async () => sensor() !== 'none',
+        isAvailable: async () => getSensorMode() !== 'none',
         async enroll() {
             const secret = randomSecret(parts);
-            return sensor() === 'refuse' ? null : { handle: secret, secret };
+            return getSensorMode() === 'refuse' ? null : { handle: secret, secret };
         },
         reveal: async (handle) => ({
-            secret: sensor() === 'accept' ? handle : null,
-            hasChanged: sensor() === 'changed',
+            secret: getSensorMode() === 'accept' ? handle : null,
+            hasChanged: getSensorMode() === 'changed',
         }),
     };
-    const chosen = () => (sensor() === 'browser' ? parts.biometrics : standIn);
+    const getImplementation = () => (getSensorMode() === 'browser' ? browserBiometrics : standIn);
 
     return {
-        isAvailable: () => chosen().isAvailable(),
-        enroll: () => chosen().enroll(),
-        reveal: (handle) => chosen().reveal(handle),
+        isAvailable: () => getImplementation().isAvailable(),
+        enroll: () => getImplementation().enroll(),
+        reveal: (handle) => getImplementation().reveal(handle),
         subscribe: keySwitches.subscribe,
     };
 }

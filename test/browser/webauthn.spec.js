@@ -59,3 +59,13 @@ test('the passcode still unlocks when the WebAuthn credential is deleted', async
 
     await expect(control(page, 'App lock')).toBeChecked();
 });
+
+test("the dev entry point's default switch uses the browser's authenticator", async ({ openDevice }) => {
+    const page = await openDevice({
+        biometrics: 'browser',
+        path: '/settings',
+        beforeOpen: addVirtualAuthenticator,
+    });
+
+    await expect(control(page, 'Unlock with face or fingerprint')).toBeVisible();
+});
