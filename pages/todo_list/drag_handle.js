@@ -8,13 +8,14 @@ import { useStable } from '../../components/use_stable.js';
 // Less than it takes to start a scroll or a swipe, so that the handle always wins.
 const LIFT_DISTANCE = 4;
 
-function createGesture(drag, { lift }) {
-    let pressedAt;
+function createGesture(drag, { startDrag }) {
+    // An object, because the worklets Babel plugin copies the variables that gesture callbacks capture.
+    const pointer = { startY: 0 };
     return Gesture.Pan()
         .runOnJS(true)
         .minDistance(LIFT_DISTANCE)
-        .onBegin(({ absoluteY }) => (pressedAt = absoluteY))
-        .onStart(() => lift(pressedAt))
+        .onBegin(({ absoluteY }) => (pointer.startY = absoluteY))
+        .onStart(() => startDrag(pointer.startY))
         .onUpdate(({ absoluteY }) => drag.move(absoluteY))
         .onEnd((_, completed) => {
             if (completed) swallowClick();
@@ -26,7 +27,7 @@ function createGesture(drag, { lift }) {
 export default function DragHandle({ item, card, drag, onPress }) {
     const button = useRef(null);
     const handlers = useStable({
-        lift(pointerY) {
+        startDrag(pointerY) {
             // The list reorders its elements around the focused one, and a moved element loses the pointer.
             if (inBrowser) button.current.focus({ preventScroll: true });
             drag.lift(item, card.current, pointerY);
