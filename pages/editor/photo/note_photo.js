@@ -6,13 +6,8 @@ import { useDialogs } from '../../../components/use_dialogs.js';
 import { useLayout } from '../../../components/use_layout.js';
 import { useStyles } from '../../../theme/use_styles.js';
 import PhotoViewer from './photo_viewer.js';
+import { PHOTO_PLACEHOLDERS } from './placeholders.js';
 import { usePhoto } from './use_photo.js';
-
-const WAITS = {
-    preparing: { icon: 'image-outline', message: 'Preparing the photo…' },
-    downloading: { icon: 'cloud-download-outline', message: 'The photo is still downloading' },
-    failed: { icon: 'image-broken-variant', message: "The photo can't be read on this device" },
-};
 
 // The frame has one height whatever it holds, so the text below never jumps.
 export default function NotePhoto({ id, isPreparing }) {
@@ -21,21 +16,21 @@ export default function NotePhoto({ id, isPreparing }) {
     const { panes } = useLayout();
     const photo = usePhoto(id);
     const status = isPreparing ? 'preparing' : photo.status;
-    const wait = WAITS[status];
+    const placeholder = PHOTO_PLACEHOLDERS[status];
     if (status === 'none') return null;
     return (
         <Touchable
             filled
-            label={wait?.message ?? 'View photo'}
+            label={placeholder?.message ?? 'View photo'}
             onPress={() => dialogs.show(PhotoViewer, { id })}
             style={[styles.frame, panes > 1 && styles.tall]}
         >
             {status === 'ready' && <Image source={{ uri: photo.uri }} style={styles.picture} />}
-            {wait && (
-                <View style={styles.wait}>
-                    <Icon name={wait.icon} size={32} />
+            {placeholder && (
+                <View style={styles.placeholder}>
+                    <Icon name={placeholder.icon} size={32} />
                     <Text kind="small" tone="quiet">
-                        {wait.message}
+                        {placeholder.message}
                     </Text>
                 </View>
             )}
@@ -48,5 +43,5 @@ const makeStyles = (theme) =>
         frame: { height: 200, borderRadius: 12, overflow: 'hidden', backgroundColor: theme.colors.card },
         tall: { height: 260 },
         picture: { flex: 1 },
-        wait: { flex: 1, padding: 16, alignItems: 'center', justifyContent: 'center', gap: 8 },
+        placeholder: { flex: 1, padding: 16, alignItems: 'center', justifyContent: 'center', gap: 8 },
     });

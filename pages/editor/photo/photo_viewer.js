@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Image, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useVault } from '../../../components/app_context.js';
 import EmptyState from '../../../components/empty_state.js';
@@ -8,7 +8,9 @@ import IconButton from '../../../components/icon_button.js';
 import { useDialogs } from '../../../components/use_dialogs.js';
 import { useDismiss } from '../../../components/use_dismiss.js';
 import { useStyles } from '../../../theme/use_styles.js';
+import { PHOTO_PLACEHOLDERS } from './placeholders.js';
 import { usePhoto } from './use_photo.js';
+import ZoomablePhoto from './zoomable_photo.js';
 
 const DELETE = {
     title: 'Delete this photo?',
@@ -21,7 +23,8 @@ export default function PhotoViewer({ id, onClose }) {
     const styles = useStyles(makeStyles);
     const vault = useVault();
     const dialogs = useDialogs();
-    const { status, uri, width, height } = usePhoto(id);
+    const photo = usePhoto(id);
+    const { status } = photo;
     useDismiss(onClose);
 
     // The photo was deleted, or its note has locked.
@@ -29,32 +32,17 @@ export default function PhotoViewer({ id, onClose }) {
         if (status === 'none') onClose();
     }, [status, onClose]);
 
-    async function remove() {
+    async function deletePhoto() {
         if (await dialogs.confirm(DELETE)) await dialogs.attempt(() => vault.removePhoto(id));
     }
 
     return (
         <SafeAreaView role="dialog" aria-modal aria-label="Photo" style={styles.viewer}>
             <Header onBack={onClose}>
-                <IconButton icon="trash-can-outline" label="Delete photo" tone="text" onPress={remove} />
+                <IconButton icon="trash-can-outline" label="Delete photo" tone="text" onPress={deletePhoto} />
             </Header>
-            <ScrollView maximumZoomScale={4} contentContainerStyle={styles.stage}>
-                {status === 'ready' && (
-                    <Image
-                        accessible
-                        aria-label="The note's photo"
-                        source={{ uri }}
-                        resizeMode="contain"
-                        style={[styles.picture, { maxWidth: width, maxHeight: height }]}
-                    />
-                )}
-                {(status === 'downloading' || status === 'failed') && (
-                    <EmptyState
-                        icon="image-outline"
-                        message="The photo appears once it has synced to this device"
-                    />
-                )}
-            </ScrollView>
+            {status === 'ready' && <ZoomablePhoto photo={photo} />}
+            {status in PHOTO_PLACEHOLDERS && <EmptyState {...PHOTO_PLACEHOLDERS[status]} />}
         </SafeAreaView>
     );
 }
@@ -62,6 +50,4 @@ export default function PhotoViewer({ id, onClose }) {
 const makeStyles = (theme) =>
     StyleSheet.create({
         viewer: { flex: 1, backgroundColor: theme.colors.page },
-        stage: { flex: 1, paddingBottom: 56, alignItems: 'center', justifyContent: 'center' },
-        picture: { width: '100%', height: '100%' },
     });
