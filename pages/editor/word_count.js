@@ -3,7 +3,7 @@ import { changeBetween } from './text_change.js';
 // Chinese and Japanese put no spaces between words, so each of their characters counts as one.
 const WORD = /[\u3040-\u30ff\u3400-\u9fff]|[^\s\u3000-\u30ff\u3400-\u9fff\uff01-\uff0f\uff1a-\uff1f]+/g;
 
-function countWords(text) {
+export function countWords(text) {
     let count = 0;
     while (WORD.test(text)) count++;
     return count;

@@ -1,6 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { inBrowser } from '../../components/browser.js';
 import Button from '../../components/button.js';
 import ErrorText from '../../components/error_text.js';
 import Text from '../../components/text.js';
@@ -85,5 +86,9 @@ const makeStyles = (theme) =>
         legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 4 },
         card: { flex: 1, borderRadius: 12, overflow: 'hidden', backgroundColor: theme.colors.card },
         content: { padding: 16 },
-        block: { outlineColor: theme.colors.accent, outlineOffset: -1 },
+        block: {
+            outlineColor: theme.colors.accent,
+            outlineOffset: -1,
+            ...(inBrowser && { unicodeBidi: 'plaintext' }),
+        },
     });

@@ -1,29 +1,34 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { countOf } from '../../components/count_of.js';
 import { formatDateTime } from '../../components/format_date.js';
 import Icon from '../../components/icon.js';
 import Text from '../../components/text.js';
 import Touchable from '../../components/touchable.js';
 import { useStyles } from '../../theme/use_styles.js';
 import { cut } from '../../vault/records/text.js';
+import { countWords } from '../editor/word_count.js';
 
 const REASONS = {
-    edit: { icon: 'pencil-outline', words: 'Before an edit' },
-    sync: { icon: 'sync', words: 'Before a sync' },
-    deletion: { icon: 'eraser', words: 'Before a large deletion' },
+    edit: { icon: 'pencil-outline', label: 'Before an edit' },
+    sync: { icon: 'sync', label: 'Before a sync' },
+    deletion: { icon: 'eraser', label: 'Before a large deletion' },
 };
 
 export default function VersionRow({ version: { savedAt, reason, body }, onPress }) {
     const styles = useStyles(makeStyles);
-    const { icon, words } = REASONS[reason];
+    const { icon, label } = REASONS[reason];
+    const wordCount = useMemo(() => countWords(body), [body]);
     return (
         <Touchable onPress={onPress} style={styles.row}>
             <Icon name={icon} />
-            <View style={styles.words}>
+            <View style={styles.text}>
                 <Text kind="title" tone="accent">
                     {formatDateTime(savedAt)}
                 </Text>
-                <Text kind="detail" numberOfLines={1}>
-                    {`${words} · ${cut(body, 120).replace(/\s+/g, ' ')}`}
+                <Text kind="detail">{`${label} · ${countOf(wordCount, 'word')}`}</Text>
+                <Text kind="small" numberOfLines={1}>
+                    {cut(body, 120).replace(/\s+/g, ' ')}
                 </Text>
             </View>
             <Icon name="chevron-right" />
@@ -43,5 +48,5 @@ const makeStyles = (theme) =>
             gap: 12,
             backgroundColor: theme.colors.card,
         },
-        words: { flex: 1, gap: 2 },
+        text: { flex: 1, gap: 2 },
     });
