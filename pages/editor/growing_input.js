@@ -1,17 +1,17 @@
 import { useRef } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { inBrowser } from '../../components/browser.js';
 import { useStyles } from '../../theme/use_styles.js';
 import { useTheme } from '../../theme/use_theme.js';
 
 // A bare field that wraps and grows with its text. With `onReturn`, Return calls that and adds no line.
 // A `secret` field keeps its words from spell checkers and from the keyboard's dictionary.
-export default function GrowingInput({ label, onReturn, secret, style, ...rest }) {
+export default function GrowingInput({ label, onFocus, onReturn, secret, style, ...rest }) {
     const { colors, dark } = useTheme();
     const styles = useStyles(makeStyles);
     const hasFocused = useRef(!rest.autoFocus);
 
-    function catchReturn(event) {
+    function handleKeyPress(event) {
         const { key, isComposing, keyCode } = event.nativeEvent;
         // Safari marks the Return that ends a composition only by this code.
         if (key !== 'Enter' || isComposing || keyCode === 229) return;
@@ -20,13 +20,15 @@ export default function GrowingInput({ label, onReturn, secret, style, ...rest }
     }
 
     // A browser starts a field that focuses itself at the beginning of its text; phones start at the end.
-    function startAtEnd({ target }) {
-        if (!hasFocused.current) target.setSelectionRange(target.value.length, target.value.length);
+    function handleFocus({ target }) {
+        if (inBrowser && !hasFocused.current)
+            target.setSelectionRange(target.value.length, target.value.length);
         hasFocused.current = true;
+        onFocus?.();
     }
 
     const returnProps = inBrowser
-        ? { onKeyPress: catchReturn }
+        ? { onKeyPress: handleKeyPress }
         : { submitBehavior: 'submit', onSubmitEditing: () => onReturn() };
     return (
         <TextInput
@@ -37,8 +39,13 @@ export default function GrowingInput({ label, onReturn, secret, style, ...rest }
             autoCorrect={!secret}
             placeholderTextColor={colors.quiet}
             cursorColor={colors.accent}
+            selectionHandleColor={colors.accent}
+            // iOS derives the caret and a translucent highlight from this; Android paints it as given.
+            selectionColor={Platform.OS === 'ios' ? colors.accent : `${colors.accent}55`}
+            // Otherwise on iOS a scroll that starts on the text ends as a press and opens the keyboard.
+            rejectResponderTermination={false}
             keyboardAppearance={dark ? 'dark' : 'light'}
-            onFocus={inBrowser ? startAtEnd : undefined}
+            onFocus={handleFocus}
             style={[styles.input, style]}
             {...(onReturn && returnProps)}
             {...rest}

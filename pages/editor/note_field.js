@@ -1,38 +1,40 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useStore } from '../../components/app_context.js';
 import { inBrowser } from '../../components/browser.js';
 import { useKeys } from '../../components/use_keys.js';
 import GrowingInput from './growing_input.js';
 
 // The title or the body. It is the only component that renders at every keystroke.
-export default function NoteField({ writing, field, ...rest }) {
-    const input = useRef(null);
+export default function NoteField({ writing, field, inputRef, ...rest }) {
     const text = useStore(writing, (state) => state[field]);
     const placement = useStore(writing, (state) =>
         state.placement?.field === field ? state.placement : null,
     );
+    // On a phone, focus() is ignored until the screen is attached to the window. autoFocus waits for that.
+    const [autoFocus] = useState(!inBrowser && Boolean(placement?.focus));
 
     useLayoutEffect(() => {
         if (!placement) return;
         const { start, end, focus } = placement;
-        if (inBrowser) input.current.setSelectionRange(start, end);
-        else input.current.setSelection(start, end);
-        if (focus) input.current.focus();
-    }, [placement]);
+        if (inBrowser) inputRef.current.setSelectionRange(start, end);
+        else inputRef.current.setSelection(start, end);
+        if (focus) inputRef.current.focus();
+    }, [inputRef, placement]);
 
-    const whenFocused = (work) => (event) => event.target === input.current && work();
-    useKeys({ undoTyping: whenFocused(writing.undo), redoTyping: whenFocused(writing.redo) });
+    const runIfFocused = (action) => (event) => event.target === inputRef.current && action();
+    useKeys({ undoTyping: runIfFocused(writing.undo), redoTyping: runIfFocused(writing.redo) });
 
     return (
         <GrowingInput
-            ref={input}
+            ref={inputRef}
+            autoFocus={autoFocus}
             value={text}
             scrollEnabled={false}
             onChangeText={(typed) =>
                 writing.type(field, field === 'title' ? typed.replace(/\n+/g, ' ') : typed)
             }
             onSelectionChange={({ nativeEvent }) => {
-                if (input.current?.isFocused()) writing.noteCaret(field, nativeEvent.selection);
+                if (inputRef.current?.isFocused()) writing.noteCaret(field, nativeEvent.selection);
             }}
             onBlur={writing.flush}
             {...rest}

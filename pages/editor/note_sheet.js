@@ -1,13 +1,15 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { inBrowser } from '../../components/browser.js';
 import { useStyles } from '../../theme/use_styles.js';
 import { PADDED_COLUMN } from './column.js';
 import Marks from './find/marks.js';
+import Ruler from './find/ruler.js';
 import NoteField from './note_field.js';
 import StatusLine from './status_line.js';
+import { useKeyboardResize } from './use_keyboard_resize.js';
 
-const EDGE = 52;
+const SCROLL_MARGIN = 52;
 
 // The part of a note that scrolls. The children go between the title and the body.
 export default function NoteSheet({ writing, marks, secret, children }) {
@@ -15,41 +17,55 @@ export default function NoteSheet({ writing, marks, secret, children }) {
     const frame = useRef(null);
     const scroller = useRef(null);
     const sheet = useRef(null);
+    const titleInput = useRef(null);
+    const bodyInput = useRef(null);
     const hasScrolled = useRef(false);
+    const [textBeforeCaret, setTextBeforeCaret] = useState(null);
 
     const scrollTo = useCallback((y) => {
         hasScrolled.current = true;
         scroller.current.scrollTo({ y: Math.max(0, y), animated: false });
     }, []);
 
-    function returnToBookmark() {
+    function restoreScrollOffset() {
         if (!hasScrolled.current && writing.scrollY() > 0) scrollTo(writing.scrollY());
     }
 
-    function noteScroll({ nativeEvent }) {
+    function handleScroll({ nativeEvent }) {
         hasScrolled.current = true;
         writing.noteScroll(nativeEvent.contentOffset.y);
     }
 
-    const reveal = useCallback(
+    const scrollIntoView = useCallback(
         (windowY) => {
             const { top, bottom, height } = frame.current.getBoundingClientRect();
             hasScrolled.current = true;
-            if (windowY > top + EDGE && windowY < bottom - EDGE) return;
+            if (windowY > top + SCROLL_MARGIN && windowY < bottom - SCROLL_MARGIN) return;
             scrollTo(windowY - sheet.current.getBoundingClientRect().top - height / 3);
         },
         [scrollTo],
     );
 
+    // Neither phone scrolls to a caret that the keyboard has just covered until the first keystroke.
+    const handleLayout = useKeyboardResize(() => {
+        if (!bodyInput.current.isFocused()) return;
+        setTextBeforeCaret(writing.getState().body.slice(0, writing.getCaret()?.end));
+    });
+
+    function scrollToCaret(windowY) {
+        scrollIntoView(windowY);
+        setTextBeforeCaret(null);
+    }
+
     return (
-        <View ref={frame} collapsable={false} style={styles.frame}>
+        <View ref={frame} collapsable={false} onLayout={handleLayout} style={styles.frame}>
             <ScrollView
                 ref={scroller}
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
                 scrollEventThrottle={100}
-                onScroll={noteScroll}
-                onContentSizeChange={returnToBookmark}
+                onScroll={handleScroll}
+                onContentSizeChange={restoreScrollOffset}
                 style={styles.scroller}
                 contentContainerStyle={styles.grow}
             >
@@ -57,6 +73,7 @@ export default function NoteSheet({ writing, marks, secret, children }) {
                     <NoteField
                         writing={writing}
                         field="title"
+                        inputRef={titleInput}
                         label="Title"
                         placeholder="Title"
                         enterKeyHint="next"
@@ -67,10 +84,14 @@ export default function NoteSheet({ writing, marks, secret, children }) {
                     <StatusLine writing={writing} />
                     {children}
                     <View style={styles.grow}>
-                        {marks && <Marks {...marks} onReveal={reveal} />}
+                        {marks && <Marks {...marks} onReveal={scrollIntoView} />}
+                        {textBeforeCaret !== null && (
+                            <Ruler text={textBeforeCaret} onMeasure={scrollToCaret} />
+                        )}
                         <NoteField
                             writing={writing}
                             field="body"
+                            inputRef={bodyInput}
                             label="Note text"
                             placeholder="Start writing"
                             secret={secret}
@@ -87,8 +108,14 @@ const makeStyles = (theme) =>
     StyleSheet.create({
         frame: { flex: 1 },
         grow: { flexGrow: 1 },
-        scroller: { ...(inBrowser && { scrollPaddingBottom: EDGE }) },
+        scroller: { ...(inBrowser && { scrollPaddingBottom: SCROLL_MARGIN }) },
         sheet: { ...PADDED_COLUMN, flexGrow: 1, paddingTop: 8, gap: 12 },
         title: { ...theme.text.heading, color: theme.colors.accent },
-        body: { ...theme.text.body, position: 'relative', flexGrow: 1, flexShrink: 0, paddingBottom: EDGE },
+        body: {
+            ...theme.text.body,
+            position: 'relative',
+            flexGrow: 1,
+            flexShrink: 0,
+            paddingBottom: SCROLL_MARGIN,
+        },
     });

@@ -117,6 +117,7 @@ export function createWriting(vault, { id, folderId, isNew, prefill }) {
         redo: () => travel('redo'),
         place,
         noteCaret: (field, selection) => void (bookmark.caret = { field, ...selection }),
+        getCaret: () => bookmark.caret,
         noteScroll: (scrollY) => void (bookmark.scrollY = scrollY),
         scrollY: () => bookmark.scrollY,
     };

@@ -10,7 +10,7 @@ import { lineEdit } from './line_edit.js';
 import { makeRowStyles } from './row_styles.js';
 
 // Edits a to-do in place. Losing the focus ends it, and so does Return, which hands the focus to `nextFocus`.
-export default function TodoField({ item, secret, nextFocus, onFinish }) {
+export default function TodoField({ item, secret, nextFocus, onFocusChange, onFinish }) {
     const row = useStyles(makeRowStyles);
     const vault = useVault();
     const input = useRef(null);
@@ -20,6 +20,11 @@ export default function TodoField({ item, secret, nextFocus, onFinish }) {
 
     const leave = () => (inBrowser ? nextFocus.current.focus() : input.current.blur());
     useKeys({ escape: (event) => event?.target === input.current && leave() });
+
+    async function handleBlur() {
+        onFocusChange(false);
+        onFinish(await edit.finish());
+    }
 
     return (
         <View style={row.middle}>
@@ -34,7 +39,8 @@ export default function TodoField({ item, secret, nextFocus, onFinish }) {
                 value={text ?? item.text}
                 onChangeText={(typed) => edit.type(typed, item.text)}
                 onReturn={leave}
-                onBlur={async () => onFinish(await edit.finish())}
+                onFocus={() => onFocusChange(true)}
+                onBlur={handleBlur}
                 style={row.text}
             />
             <ErrorText>{error}</ErrorText>

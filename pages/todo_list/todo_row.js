@@ -12,7 +12,7 @@ import { heldField } from './held_fields.js';
 import { makeRowStyles, tickIcon } from './row_styles.js';
 import TodoField from './todo_field.js';
 
-function TodoRow({ item, actions, drag, secret, isFound }) {
+function TodoRow({ item, actions, drag, secret, isFound, onEditingChange }) {
     const row = useStyles(makeRowStyles);
     const styles = useStyles(makeStyles);
     const vault = useVault();
@@ -51,7 +51,13 @@ function TodoRow({ item, actions, drag, secret, isFound }) {
                         onPress={() => actions.toggle(item)}
                     />
                     {isEditing ? (
-                        <TodoField item={item} secret={secret} nextFocus={tick} onFinish={finishEditing} />
+                        <TodoField
+                            item={item}
+                            secret={secret}
+                            nextFocus={tick}
+                            onFocusChange={(isFocused) => onEditingChange(isFocused ? id : null)}
+                            onFinish={finishEditing}
+                        />
                     ) : (
                         <Touchable
                             filled

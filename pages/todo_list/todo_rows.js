@@ -6,6 +6,7 @@ import { inBrowser } from '../../components/browser.js';
 import EmptyState from '../../components/empty_state.js';
 import { useStable } from '../../components/use_stable.js';
 import { PADDED_COLUMN } from '../editor/column.js';
+import { useKeyboardResize } from '../editor/use_keyboard_resize.js';
 import { createDrag, withItemAt } from './drag.js';
 import LiftedCard from './lifted_card.js';
 import ProgressStrip from './progress_strip.js';
@@ -29,6 +30,7 @@ const keyOf = (item) => item.id;
 export default function TodoRows({ listId, at, adding, secret }) {
     const frame = useRef(null);
     const list = useRef(null);
+    const editedId = useRef(null);
     const all = useVaultValue((vault) => vault.items(listId));
     const [hidesDone] = useHideDone(listId);
     const parkedId = useStore(adding, (state) => state.parkedId);
@@ -41,6 +43,7 @@ export default function TodoRows({ listId, at, adding, secret }) {
     const views = useStable({
         getList: () => list.current,
         getFrame: () => frame.current,
+        setEditedId: (id) => (editedId.current = id),
         // Waits a frame, for the list to take in the change that led here.
         reveal: (id) =>
             requestAnimationFrame(() => {
@@ -61,6 +64,7 @@ export default function TodoRows({ listId, at, adding, secret }) {
         [views, lastAddedId, addedEarlier],
     );
     useEffect(() => void (at && views.reveal(at.itemId)), [views, at]);
+    const handleLayout = useKeyboardResize(() => views.reveal(editedId.current));
 
     const renderItem = useCallback(
         ({ item }) => (
@@ -70,21 +74,25 @@ export default function TodoRows({ listId, at, adding, secret }) {
                 drag={drag}
                 secret={secret}
                 isFound={item.id === foundId}
+                onEditingChange={views.setEditedId}
             />
         ),
-        [actions, drag, secret, foundId],
+        [actions, drag, secret, foundId, views],
     );
     const header = useMemo(
         () => (
-            <View style={PADDED_COLUMN}>
-                <ProgressStrip listId={listId} />
+            // On web the list's header is a block element, in which alignSelf has no effect.
+            <View>
+                <View style={PADDED_COLUMN}>
+                    <ProgressStrip listId={listId} />
+                </View>
             </View>
         ),
         [listId],
     );
 
     return (
-        <View ref={frame} collapsable={false} style={styles.fill}>
+        <View ref={frame} collapsable={false} onLayout={handleLayout} style={styles.fill}>
             <LegendList
                 ref={list}
                 data={data}

@@ -16,7 +16,7 @@ export default function FindBar({ find: { query, count, current, setQuery, step,
     useDismiss(close);
     useKeys({ findInNote: () => input.current.focus() });
     return (
-        <View role="search" aria-label="Note" style={styles.bar}>
+        <View role="toolbar" aria-label="Find" style={styles.bar}>
             <View style={styles.field}>
                 <TextInput
                     ref={input}
