@@ -61,6 +61,15 @@ test('favorites include folders and list the newest first', async () => {
     assert.deepEqual(vault.favorites(), [folderId, noteId]);
 });
 
+test('an unstarred note leaves favorites', async () => {
+    const vault = await openVaultWithClock();
+    const id = await vault.createNote(null, { title: 'Note' });
+    await vault.setFavorite([id], true);
+    assert.deepEqual(vault.favorites(), [id]);
+    await vault.setFavorite([id], false);
+    assert.deepEqual(vault.favorites(), []);
+});
+
 const INVALID_INPUTS = {
     'a blank folder name': [(vault) => vault.createFolder(null, '  '), /can't be empty/],
     'a 101-character folder name': [(vault) => vault.createFolder(null, 'x'.repeat(101)), /at most 100/],

@@ -26,15 +26,17 @@ export function createListings(tree, index) {
         }));
     }
 
-    const newest = (candidates) =>
-        createListing({
-            candidates,
-            belongs: (row) => (row.type === 'note' || isContainer(row)) && tree.isVisible(row),
-            compare: orders.newestFirst,
-        });
-
-    const favorites = newest(() => index.favorites);
-    const everything = newest(() => index.rows.values());
+    const isListed = (row) => (row.type === 'note' || isContainer(row)) && tree.isVisible(row);
+    const favorites = createListing({
+        candidates: () => index.favorites,
+        belongs: (row) => row.favorite && isListed(row),
+        compare: orders.newestFirst,
+    });
+    const everything = createListing({
+        candidates: () => index.rows.values(),
+        belongs: isListed,
+        compare: orders.newestFirst,
+    });
     const subfolders = (parentId) =>
         beneath(parentId, 'folders', orders.byTitle, (row) => row.type === 'folder');
 
