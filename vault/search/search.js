@@ -3,118 +3,110 @@ import { fold } from './fold.js';
 import { parseQuery } from './query.js';
 import { mayContain, probesFor } from './signature.js';
 
-// The first read is small, so that the first screen of results shows early.
-const FIRST_READ = 16;
-const LARGEST_READ = 256;
-const MOST_CHARACTERS_A_READ = 2_000_000;
+// The first batch is small, so that the first screen of results shows early.
+const FIRST_BATCH_LENGTH = 16;
+const MAX_BATCH_LENGTH = 256;
+const MAX_BATCH_CHARACTERS = 2_000_000;
 
-const foldedTitleOf = (row) => (row.foldedTitle ??= fold(row.title));
+const getFoldedTitle = (row) => (row.foldedTitle ??= fold(row.title));
 
-function hasAll(terms, title, text) {
-    for (let at = 0; at < terms.length; at++) {
-        if (!text.includes(terms[at]) && !title.includes(terms[at])) return false;
+function hasAllTerms(terms, title, text) {
+    for (let index = 0; index < terms.length; index++) {
+        if (!title.includes(terms[index]) && !text?.includes(terms[index])) return false;
     }
     return true;
 }
 
-// Title matches first, then the newest. Whatever the gate holds closed is matched by its title alone.
+// Stops after `limit` + 1 title matches, since no text match could then be shown.
+function partitionByTitle(rows, terms, limit) {
+    const titleMatches = [];
+    const otherRows = [];
+    for (let index = 0; index < rows.length && titleMatches.length <= limit; index++) {
+        const row = rows[index];
+        if (hasAllTerms(terms, getFoldedTitle(row), null)) titleMatches.push(row);
+        else otherRows.push(row);
+    }
+    return { titleMatches, otherRows };
+}
+
+function mayMatchText(row, signature, terms, probesByTerm) {
+    for (let index = 0; signature && index < terms.length; index++) {
+        if (mayContain(signature, probesByTerm[index])) continue;
+        if (terms.length === 1 || !getFoldedTitle(row).includes(terms[index])) return false;
+    }
+    return row.type !== 'folder';
+}
+
+function* splitIntoBatches(rows) {
+    let maxLength = FIRST_BATCH_LENGTH;
+    let batch = [];
+    let characterCount = 0;
+    for (const row of rows) {
+        batch.push(row);
+        characterCount += row.size;
+        if (batch.length < maxLength && characterCount < MAX_BATCH_CHARACTERS) continue;
+        yield batch;
+        maxLength = Math.min(maxLength * 4, MAX_BATCH_LENGTH);
+        batch = [];
+        characterCount = 0;
+    }
+    yield batch;
+}
+
+// Title matches first, then the newest. A locked item is matched by its title alone.
 export function createSearch({ store, tree, textCache }, gate) {
-    const newestFirst = () => tree.listings().everything.rows().slice();
-    const itemsText = (list) => tree.listings().items(list.id).rows().map(foldedTitleOf).join('\n');
+    const listNewestRows = () => tree.listings().everything.rows();
+    const joinItemTexts = (list) => tree.listings().items(list.id).rows().map(getFoldedTitle).join('\n');
 
-    function splitByTitle(rows, terms, limit) {
-        const [matches, others] = [[], []];
-        for (let at = 0; at < rows.length && matches.length <= limit; at++) {
-            (hasAll(terms, '', foldedTitleOf(rows[at])) ? matches : others).push(rows[at]);
-        }
-        return { matches, others };
+    async function findCandidates(rows, terms) {
+        const { load, getSignature } = store.signatures();
+        await load();
+        const probesByTerm = terms.map(probesFor);
+        return rows.filter((row) => mayMatchText(row, getSignature(row), terms, probesByTerm));
     }
 
-    function createSifter(terms) {
-        const probes = terms.map(probesFor);
-        const { bitsOf } = store.signatures();
-
-        function mayMatch(row) {
-            const bits = bitsOf(row);
-            for (let at = 0; bits && at < terms.length; at++) {
-                if (mayContain(bits, probes[at])) continue;
-                if (terms.length === 1 || !foldedTitleOf(row).includes(terms[at])) return false;
-            }
-            return true;
-        }
-
-        // True or false, or undefined where only reading the note can tell.
-        return function sift(row) {
-            if (row.type === 'folder' || (row.type === 'note' && !mayMatch(row)) || !gate.isOpen(row))
-                return false;
-            const text = row.type === 'list' ? itemsText(row) : textCache.get(row);
-            return text === undefined ? undefined : hasAll(terms, foldedTitleOf(row), text);
-        };
-    }
-
-    // Yields the rows that match by their text, in order, a read at a time.
-    async function* matchTexts(rows, terms, wanted) {
-        const sift = createSifter(terms);
-        for (
-            let at = 0, readSize = FIRST_READ;
-            at < rows.length;
-            readSize = Math.min(readSize * 4, LARGEST_READ)
-        ) {
-            const [likely, unread] = [[], []];
-            let characters = 0;
-            const hasRoom = () => unread.length < readSize && characters < MOST_CHARACTERS_A_READ;
-            for (; at < rows.length && likely.length < Math.max(wanted(), FIRST_READ) && hasRoom(); at++) {
-                const matches = sift(rows[at]);
-                if (matches !== false) likely.push(rows[at]);
-                if (matches === undefined) {
-                    unread.push(rows[at]);
-                    characters += rows[at].size;
-                }
-            }
-            if (unread.length === 0) {
-                yield likely;
-                continue;
-            }
-            const texts = await textCache.load(unread);
-            const misses = new Set(
-                unread.filter((row, place) => !hasAll(terms, foldedTitleOf(row), texts[place])),
-            );
-            yield likely.filter((row) => !misses.has(row));
-        }
+    async function findTextMatches(candidates, terms) {
+        const rows = candidates.filter(gate.isOpen);
+        const bodies = await textCache.getFoldedBodies(rows.filter((row) => row.type === 'note'));
+        return rows.filter((row) => {
+            const text = row.type === 'note' ? bodies.get(row) : joinItemTexts(row);
+            return hasAllTerms(terms, getFoldedTitle(row), text);
+        });
     }
 
     async function search(query, { limit = LIMITS.searchResults, signal, onProgress, titlesOnly } = {}) {
         const terms = parseQuery(query);
         if (terms.length === 0) return { more: false, results: [] };
-        const { matches, others } = splitByTitle(newestFirst(), terms, limit);
-        const inText = [];
-        const wanted = () => limit + 1 - matches.length - inText.length;
+        const { titleMatches, otherRows } = partitionByTitle(listNewestRows(), terms, limit);
+        const textMatches = [];
+        const isPastLimit = () => titleMatches.length + textMatches.length > limit;
 
-        // A lock may have returned while notes were being read.
-        const results = () =>
+        // The gate is checked again because a lock may have returned while notes were being read.
+        const getResults = () =>
             [
-                ...matches.map(({ id }) => ({ id, inTitle: true })),
-                ...inText.filter(gate.isOpen).map(({ id }) => ({ id, inTitle: false })),
+                ...titleMatches.map(({ id }) => ({ id, inTitle: true })),
+                ...textMatches.filter(gate.isOpen).map(({ id }) => ({ id, inTitle: false })),
             ].slice(0, limit);
 
-        if (!titlesOnly && wanted() > 0) {
-            if (matches.length > 0) onProgress?.(results());
-            await store.signatures().load();
-            for await (const found of matchTexts(others, terms, wanted)) {
-                for (const row of found) inText.push(row);
-                if (signal?.aborted || wanted() <= 0) break;
-                if (found.length > 0) onProgress?.(results());
+        if (!titlesOnly && !isPastLimit()) {
+            if (titleMatches.length > 0) onProgress?.(getResults());
+            for (const batch of splitIntoBatches(await findCandidates(otherRows, terms))) {
+                if (signal?.aborted) break;
+                const matches = await findTextMatches(batch, terms);
+                textMatches.push(...matches);
+                if (isPastLimit()) break;
+                if (matches.length > 0) onProgress?.(getResults());
             }
         }
-        const found = results();
-        return { more: wanted() <= 0 && found.length === limit, results: found };
+        const results = getResults();
+        return { more: isPastLimit() && results.length === limit, results };
     }
 
     return {
         search,
         async warmSearch() {
             const loading = store.signatures().load();
-            newestFirst().forEach(foldedTitleOf);
+            listNewestRows().forEach(getFoldedTitle);
             await loading;
         },
     };

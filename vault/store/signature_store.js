@@ -79,7 +79,7 @@ export function createSignatureStore(shelf, sealer, catalog) {
             });
             return loading;
         },
-        bitsOf(row) {
+        getSignature(row) {
             const signature = bySlot[row.slot];
             return signature?.textMark === row.textMark ? signature.bits : null;
         },
