@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore, useVaultValue } from '../../components/app_context.js';
+import { useStore } from '../../components/app_context.js';
 import { inBrowser } from '../../components/browser.js';
 import { TYPE_NAMES } from '../../components/describe_entry.js';
 import Icon from '../../components/icon.js';
@@ -8,6 +8,7 @@ import IconButton from '../../components/icon_button.js';
 import SwipeToDelete from '../../components/swipe_to_delete.js';
 import Touchable from '../../components/touchable.js';
 import { drag, useDropTarget } from '../../components/use_drop_target.js';
+import { useEntryWithPreview } from '../../components/use_entry_with_preview.js';
 import { usePlace } from '../../components/use_go.js';
 import { useStyles } from '../../theme/use_styles.js';
 import ItemRow from './item_row.js';
@@ -19,7 +20,7 @@ const SPOKEN_ACTIONS = [{ name: 'menu', label: 'More' }];
 // One item of a list, as a row or a tile. It follows its own entry, so a change draws no other cell again.
 export default function ItemCell({ id, tile, selection, handlers }) {
     const styles = useStyles(makeStyles);
-    const entry = useVaultValue((vault) => vault.entry(id));
+    const entry = useEntryWithPreview(id);
     const isOpen = usePlace((place) => place.itemId === id);
     const selected = useStore(selection, (state) => state.selected?.has(id));
     const atCursor = useStore(selection, (state) => state.cursor === id);

@@ -5,6 +5,7 @@ import { titleOf, TYPE_ICONS, TYPE_NAMES } from '../../components/describe_entry
 import Icon from '../../components/icon.js';
 import IconButton from '../../components/icon_button.js';
 import Text from '../../components/text.js';
+import { useEntryWithPreview } from '../../components/use_entry_with_preview.js';
 import { useStyles } from '../../theme/use_styles.js';
 import { describePath } from '../search/describe_path.js';
 import { describeTimeLeft } from './time_left.js';
@@ -15,7 +16,7 @@ const ROOM_FOR_WORDS = 360;
 export default function DeletedRow({ id }) {
     const styles = useStyles(makeStyles);
     const actions = useDeletedActions();
-    const entry = useVaultValue((vault) => vault.entry(id));
+    const entry = useEntryWithPreview(id);
     const path = useVaultValue((vault) => describePath(vault, id));
     const inLockedFolder = useVaultValue((vault) => vault.entry(entry?.parentId)?.isLocked);
     const { width, fontScale } = useWindowDimensions();

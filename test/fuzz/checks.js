@@ -15,6 +15,7 @@ export async function checkLocks(device, { model, random, passcodeIds }) {
     const library = device.vault.withOwnLocks();
     const ids = [...device.records().keys()].filter(library.entry);
     library.unlock(ids, { passcodeIds: passcodeIds.filter((id) => id !== unknown) });
+    await Promise.all(ids.map(library.loadPreview));
     const isSecret = (word) =>
         model.words.get(word).locks.includes(unknown) && !model.words.get(word).isFreed;
 
@@ -29,10 +30,11 @@ export async function checkLocks(device, { model, random, passcodeIds }) {
 }
 
 // All that a user with every passcode can reach, by walking down from the root.
-async function describe(device, passcodeIds) {
+async function readLibrary(device, passcodeIds) {
     const library = device.vault.withOwnLocks();
     const ids = [...device.records().keys()].filter(library.entry).sort();
     library.unlock(ids, { passcodeIds });
+    await Promise.all(ids.map(library.loadPreview));
     async function walk(id) {
         const entry = library.entry(id);
         const inside =
@@ -50,14 +52,14 @@ async function describe(device, passcodeIds) {
 
 export async function checkOutcome({ devices, model, passcodeIds }) {
     const [first, ...others] = devices;
-    const library = await describe(first, passcodeIds);
+    const library = await readLibrary(first, passcodeIds);
     for (const other of others) {
         assert.deepEqual(
             other.records(),
             first.records(),
             `${other.name} holds other records than ${first.name}`,
         );
-        assert.deepEqual(await describe(other, passcodeIds), library);
+        assert.deepEqual(await readLibrary(other, passcodeIds), library);
     }
 
     const [live, deleted] = [new Set(wordsIn(library.live)), new Set(wordsIn(library.deleted))];

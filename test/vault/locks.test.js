@@ -12,7 +12,7 @@ import {
 } from '../support/vaults.js';
 
 const READERS_BY_ID = `entry children subfolders path items conflictCopies titleOf readNote readPhoto
-    versions`.split(/\s+/);
+    versions loadPreview`.split(/\s+/);
 const READERS_BY_ID_LIST = ['countWithin', 'lockedWithin'];
 const READERS_WITHOUT_ARGUMENTS = [
     'favorites',

@@ -63,6 +63,35 @@ test('a relaunch finds every note, across packs and the log', async () => {
     }
 });
 
+async function reopenFromPacks(items) {
+    const { vault, reopen } = await openTestVault();
+    const ids = await vault.importBatch(items.map((item) => ({ id: vault.newId(), type: 'note', ...item })));
+    const entries = ids.map(vault.entry);
+    // A purge compacts the log into packs.
+    await vault.deleteForever([await vault.createNote(null, { title: 'Purged' })]);
+    await vault.close();
+    return { vault: await reopen(), ids, entries };
+}
+
+test('entries are unchanged by a round trip through row packs', async () => {
+    const { vault, ids, entries } = await reopenFromPacks([
+        { title: 'Titled', body: 'text', createdAt: 5000.4, editedAt: 1_800_000_000_000, favorite: true },
+        { body: 'Untitled\nsecond line', createdAt: -86_400_000, editedAt: 0 },
+        { type: 'list', title: 'List', items: [{ text: 'Item', done: true }] },
+        { type: 'folder', title: 'Folder', trashed: true },
+    ]);
+    await Promise.all(ids.map(vault.loadPreview));
+    assert.deepEqual(ids.map(vault.entry), entries);
+});
+
+test('previews requested together cause one notification', async ({ mock }) => {
+    const { vault, ids } = await reopenFromPacks(createRange(3).map(() => ({ title: 'Note', body: 'text' })));
+    const listener = mock.fn();
+    vault.subscribe(listener);
+    await Promise.all(ids.map(vault.loadPreview));
+    assert.equal(listener.mock.callCount(), 1);
+});
+
 test('a corrupt index value loses no note and no search match', async () => {
     const { vault, parts, keys } = await openPopulatedVault();
     const expectedBodies = [...(await readAllBodies(vault)), 'zz afterwards'];

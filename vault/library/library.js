@@ -11,6 +11,7 @@ import { createLists } from './lists.js';
 import { createLocking } from './locking.js';
 import { createNotes } from './notes.js';
 import { createPhotos } from './photos.js';
+import { createPreviewLoader } from './previews.js';
 
 // Everything that a screen may read or change, behind one lock gate. Listeners get the ids that changed.
 export function createLibrary(core) {
@@ -37,6 +38,7 @@ export function createLibrary(core) {
         ...createImporting(core),
         ...createSearch(core, gate),
         describeMatch: (id, query) => describeMatch(library, id, query),
+        loadPreview: createPreviewLoader(core, gate, announceOwn),
         newId: core.newId,
         version: () => core.version() + ownChanges,
         subscribe(listener) {

@@ -1,4 +1,5 @@
-import { packRow, unpackRow } from './row.js';
+import { unpackRow } from './row.js';
+import { decodeRowPack, encodeRowPack } from './row_pack.js';
 import { numbered } from './shelf.js';
 
 export const PACK_ROWS = 1000;
@@ -22,8 +23,7 @@ export function createCatalog(shelf, sealer) {
         return value;
     }
 
-    function add(packed) {
-        const row = unpackRow(packed, catalog.slots.length);
+    function addRow(row) {
         catalog.rows.set(row.id, row);
         catalog.slots.push(row);
         return row;
@@ -37,7 +37,9 @@ export function createCatalog(shelf, sealer) {
         return entry.rows.map((packed) => {
             const known = catalog.rows.get(packed[0]);
             const before = known ? { ...known } : null;
-            const row = known ? Object.assign(known, unpackRow(packed, known.slot)) : add(packed);
+            const row = known
+                ? Object.assign(known, unpackRow(packed, known.slot))
+                : addRow(unpackRow(packed, catalog.slots.length));
             changedPacks.add(Math.floor(row.slot / PACK_ROWS));
             return { before, row };
         });
@@ -59,12 +61,15 @@ export function createCatalog(shelf, sealer) {
                 : await open('head', headCipher);
         Object.assign(catalog, { meta, foldedThrough, lastCommit: foldedThrough });
         // One read a pack, so that reading, decrypting and parsing overlap.
-        const readPack = async (name) => open(name, (await shelf.get([name]))[0]);
+        async function readPack(name, packIndex) {
+            const [cipher] = await shelf.get([name]);
+            return decodeRowPack(await open(name, cipher), packIndex * PACK_ROWS);
+        }
         const [log, ...packs] = await Promise.all([
             readLog(foldedThrough + 1),
             ...numbered('rows', 0, packCount).map(readPack),
         ]);
-        for (const pack of packs) pack.forEach(add);
+        for (const pack of packs) pack.forEach(addRow);
         log.forEach(apply);
         if (catalog.lastCommit === 0 && (await shelf.names()).length > 0) throw new CatalogDamage('No head');
     }
@@ -89,7 +94,7 @@ export function createCatalog(shelf, sealer) {
     // Log entries hold whole rows, so replaying them over packs that a crash left half folded is harmless.
     async function fold() {
         for (const pack of changedPacks) {
-            const rows = catalog.slots.slice(pack * PACK_ROWS, (pack + 1) * PACK_ROWS).map(packRow);
+            const rows = encodeRowPack(catalog.slots.slice(pack * PACK_ROWS, (pack + 1) * PACK_ROWS));
             await shelf.set([[`rows/${pack}`, await sealer.sealJson(`rows/${pack}`, rows)]]);
         }
         const { foldedThrough, lastCommit, meta } = catalog;

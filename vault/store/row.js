@@ -15,8 +15,8 @@ import { STAMP_ZERO } from '../records/stamps.js';
 
 const PREVIEW_LENGTH = 110;
 
-const previewOf = (body) =>
-    body
+export const createPreview = (record) =>
+    textOf(record, 'body')
         .trimStart()
         .slice(0, PREVIEW_LENGTH)
         .replace(/[\ud800-\udbff]$/, '');
@@ -87,9 +87,10 @@ export function rowOf(record, { base, pending }) {
         pending,
         parent: valueOf(record, 'parent'),
         title: valueOf(record, type === 'item' ? 'text' : 'title'),
-        preview: previewOf(body),
-        createdAt: valueOf(record, 'createdAt'),
-        editedAt: valueOf(record, 'editedAt'),
+        preview: createPreview(record),
+        // Integers, so that a row pack's differences add up exactly.
+        createdAt: Math.round(valueOf(record, 'createdAt')),
+        editedAt: Math.round(valueOf(record, 'editedAt')),
         size: body.length,
         textMark: type === 'note' && textMarkOf(record),
         favorite: valueOf(record, 'favorite'),
