@@ -4,6 +4,7 @@ import { Refusal } from '../../vault/refusal.js';
 import { createRandom } from '../support/random.js';
 import { checkLocks, checkOutcome } from './checks.js';
 import { createDevice } from './device.js';
+import { checkListings } from './listing_check.js';
 import { CLOCK_ERRORS, createMishaps } from './mishaps.js';
 import { createModel } from './model.js';
 import { createRepeatableCrypto, makeKeys } from './repeatable_crypto.js';
@@ -100,6 +101,7 @@ async function step(world) {
         if (each.isDead()) await each.launch();
     }
     await checkLocks(device, world);
+    await checkListings(device, world);
 }
 
 async function settle(world) {
