@@ -7,9 +7,10 @@ import { sweepHourly } from './store/sweep.js';
 import { startWakeups } from './wakeups.js';
 import { serveWebApp } from './web_app.js';
 
-const SILENCE_MS = 30_000;
-const SLOWEST_UPLOAD_MS = 30 * 60_000;
-const SHUTDOWN_GRACE_MS = 10_000;
+const IDLE_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+const IDLE_CHECK_INTERVAL_MS = 20;
+export const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 // The log names the route's pattern and never the request, which carries the token.
 function answerError(error, request, reply) {
@@ -21,13 +22,28 @@ function answerError(error, request, reply) {
         .send({ message: isExpected ? error.message : 'Something went wrong on the server.' });
 }
 
-// Lets requests in flight finish, and hangs up each connection as it falls idle.
-async function drain(app) {
-    const idle = setInterval(() => app.server.closeIdleConnections(), 20);
-    const grace = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+function trackSockets(server) {
+    const sockets = new Set();
+    server.on('connection', (socket) => {
+        sockets.add(socket);
+        socket.once('close', () => sockets.delete(socket));
+    });
+    return sockets;
+}
+
+function closeIdleSockets(server, sockets) {
+    server.closeIdleConnections();
+    // Node does not count a socket as idle before its first request, and browsers preconnect.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+}
+
+// Lets in-flight requests finish, and closes each connection when it becomes idle.
+async function drainConnections(app, sockets) {
+    const idleTimer = setInterval(() => closeIdleSockets(app.server, sockets), IDLE_CHECK_INTERVAL_MS);
+    const shutdownTimer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await app.close();
-    clearInterval(idle);
-    clearTimeout(grace);
+    clearInterval(idleTimer);
+    clearTimeout(shutdownTimer);
 }
 
 export async function startServer(settings) {
@@ -37,21 +53,22 @@ export async function startServer(settings) {
         // Requests aren't logged, so they need no logger each.
         childLoggerFactory: (logger) => logger,
         bodyLimit: MAX_REQUEST_SIZE,
-        connectionTimeout: SILENCE_MS,
-        requestTimeout: SLOWEST_UPLOAD_MS,
+        connectionTimeout: IDLE_TIMEOUT_MS,
+        requestTimeout: REQUEST_TIMEOUT_MS,
         trustProxy: settings.trustedProxies,
         return503OnClosing: false,
         frameworkErrors: answerError,
     });
+    const sockets = trackSockets(app.server);
     await migrate(settings.databaseUrl, app.log);
     const database = openDatabase(settings, app.log);
     const wakeups = startWakeups(database);
     const stopSweeping = sweepHourly(database);
 
-    let closing;
-    async function close() {
+    let closePromise;
+    async function closeServer() {
         wakeups.endAllWaits();
-        await Promise.all([drain(app), stopSweeping()]);
+        await Promise.all([drainConnections(app, sockets), stopSweeping()]);
         await wakeups.stop();
         await database.close();
     }
@@ -61,9 +78,9 @@ export async function startServer(settings) {
     app.register(serveWebApp, { settings });
     try {
         const address = await app.listen({ host: settings.host, port: settings.port, backlog: 4096 });
-        return { address, countWaiting: wakeups.count, close: () => (closing ??= close()) };
+        return { address, countWaiting: wakeups.count, close: () => (closePromise ??= closeServer()) };
     } catch (error) {
-        await close();
+        await closeServer();
         throw error;
     }
 }

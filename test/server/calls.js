@@ -2,6 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createHttpClient } from '../../sync/http_client.js';
 import { newToken } from '../support/server.js';
 
+const MAX_POLL_ATTEMPTS = 3000;
+const POLL_INTERVAL_MS = 10;
+
 // A user of the API: the app's client, and `call` for requests made by hand.
 export function userOf({ address }, token = newToken()) {
     async function call(method, path, { json, body = JSON.stringify(json), headers } = {}) {
@@ -17,9 +20,9 @@ export function userOf({ address }, token = newToken()) {
     return { token, call, ...createHttpClient({ address, token }) };
 }
 
-export async function until(isSo) {
-    for (let tries = 0; !(await isSo()); tries++) {
-        if (tries === 3000) throw new Error(`Never came true: ${isSo}`);
-        await sleep(10);
+export async function waitUntil(predicate) {
+    for (let attemptCount = 0; !(await predicate()); attemptCount++) {
+        if (attemptCount === MAX_POLL_ATTEMPTS) throw new Error(`waitUntil timed out: ${predicate}`);
+        await sleep(POLL_INTERVAL_MS);
     }
 }

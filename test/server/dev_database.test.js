@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { ensureDatabase } from '../../dev/database.js';
 import { createTestDatabase } from '../support/database.js';
-import { createDatabaseLink } from './database_link.js';
+import { createDatabaseProxy } from './database_proxy.js';
 
 const database = await createTestDatabase();
 after(database.drop);
 
 async function startProxy(t) {
-    const proxy = await createDatabaseLink(database);
+    const proxy = await createDatabaseProxy(database);
     t.after(proxy.close);
     return proxy;
 }
@@ -21,7 +21,7 @@ function setDatabaseUrl(t, url) {
 
 test('an unreachable PostgreSQL is reported with its fix', async (t) => {
     const proxy = await startProxy(t);
-    proxy.cut();
+    proxy.disconnect();
     setDatabaseUrl(t, proxy.url);
     await assert.rejects(ensureDatabase('unused'), /PostgreSQL is unreachable.*\.env\.example/s);
 });

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { after, test } from 'node:test';
+import { SHUTDOWN_TIMEOUT_MS } from '../../server/server.js';
 import { idsOf, newRecord, newRecords, pullAll, pushAll, summaryOf } from '../contract/records.js';
 import { createTestDatabase } from '../support/database.js';
 import { newToken, spawnServer, startServerOn } from '../support/server.js';
-import { until, userOf } from './calls.js';
-import { createDatabaseLink } from './database_link.js';
+import { userOf, waitUntil } from './calls.js';
+import { createDatabaseProxy } from './database_proxy.js';
 
 const database = await createTestDatabase();
 after(database.drop);
@@ -25,7 +28,7 @@ async function assertWakes(writing, waiting) {
     const control = userOf(waiting).pull(null, { wait: 11, signal: bystander.signal });
     const reader = userOf(waiting);
     const page = reader.pull(null, { wait: 12 });
-    await until(() => waiting.countWaiting() === 2);
+    await waitUntil(() => waiting.countWaiting() === 2);
     await reader.pull(null);
     await userOf(writing, reader.token).push(newRecord());
     assert.equal((await page).records.length, 1);
@@ -43,21 +46,25 @@ test('servers that start together on an empty database migrate it once, and wake
     await assertWakes(third, first);
 });
 
-test('the server says so while its database is down, and carries on when it is back', async (t) => {
-    const link = await createDatabaseLink(database);
-    t.after(link.close);
-    const [server, other] = [await start(t, link), await start(t)];
+test('the server responds 503 while its database is down, then reconnects', async (t) => {
+    const proxy = await createDatabaseProxy(database);
+    t.after(proxy.close);
+    const [server, other] = [await start(t, proxy), await start(t)];
     const user = userOf(server);
     const [before, during] = newRecords(2);
     await user.push(before);
 
-    link.cut();
+    proxy.disconnect();
     await assert.rejects(user.push(during), { kind: 'busy', retryAfterMs: 2000, message: /database/ });
     assert.equal((await user.call('GET', '/health')).status, 503);
-    await database.query(`SELECT pg_terminate_backend(pid) FROM ${SERVERS_CONNECTIONS}`);
-    link.mend();
+    const backends = await database.query(
+        `SELECT pid, pg_terminate_backend(pid) FROM ${SERVERS_CONNECTIONS}`,
+    );
+    // pg_terminate_backend returns before the backend exits.
+    await waitUntil(async () => (await countConnections(`pid IN (${backends.map(({ pid }) => pid)})`)) === 0);
+    proxy.reconnect();
 
-    await until(async () => (await countConnections(`query LIKE 'LISTEN%'`)) === 2);
+    await waitUntil(async () => (await countConnections(`query LIKE 'LISTEN%'`)) === 2);
     await user.push(during);
     assert.deepEqual(idsOf(await pullAll(userOf(other, user.token))), idsOf([before, during]));
     await assertWakes(other, server);
@@ -76,9 +83,9 @@ test('on SIGTERM the server answers waiting devices, finishes writes and exits, 
     const waiting = user.pull(changedAt, { wait: 12 });
     const holdUp = assert.rejects(database.query('LOCK spaces IN EXCLUSIVE MODE; SELECT pg_sleep(60)'));
     const sleeper = `pg_stat_activity WHERE datname = current_database() AND wait_event = 'PgSleep'`;
-    await until(async () => (await database.query(`SELECT FROM ${sleeper}`)).length);
+    await waitUntil(async () => (await database.query(`SELECT FROM ${sleeper}`)).length);
     const writing = user.push(newRecord());
-    await until(() => countConnections(`wait_event_type = 'Lock'`));
+    await waitUntil(() => countConnections(`wait_event_type = 'Lock'`));
 
     const exitCode = server.stop();
     assert.deepEqual((await waiting).records, []);
@@ -87,6 +94,21 @@ test('on SIGTERM the server answers waiting devices, finishes writes and exits, 
     assert.equal(await exitCode, 0);
     assert.ok(!server.output().includes(user.token));
 });
+
+test(
+    'shutdown does not wait for a connection with no request',
+    { timeout: SHUTDOWN_TIMEOUT_MS },
+    async (t) => {
+        const server = await start(t);
+        const socket = connect(new URL(server.address).port, '127.0.0.1');
+        await once(socket, 'connect');
+        // Connections are accepted in order, so this response implies that `socket` was accepted.
+        await userOf(server).call('GET', '/health');
+
+        const [[hadError]] = await Promise.all([once(socket, 'close'), server.close()]);
+        assert.equal(hadError, false);
+    },
+);
 
 test('a server that is set up wrong says what to fix', async () => {
     await assert.rejects(

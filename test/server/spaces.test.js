@@ -14,7 +14,7 @@ import {
     pushAll,
 } from '../contract/records.js';
 import { startServerOn, startTestServer } from '../support/server.js';
-import { until, userOf } from './calls.js';
+import { userOf, waitUntil } from './calls.js';
 
 const server = await startTestServer({ SPACE_QUOTA_MB: 1 });
 const { query } = server.database;
@@ -82,7 +82,7 @@ test('the sweep drops day-old photo bytes that no record owns, and finishes a cu
     await query('UPDATE spaces SET closed = true WHERE id = $1', [nameOf(leaver)]);
 
     await anotherServer(t);
-    await until(async () => (await photosOf(user)).length < 4);
+    await waitUntil(async () => (await photosOf(user)).length < 4);
     assert.deepEqual(idsOf(await photosOf(user)).sort(), idsOf([owned, recent]).sort());
     assert.equal((await spaceOf(user)).size, size);
     assert.deepEqual(await photosOf(leaver), []);
@@ -150,13 +150,13 @@ test(
             hangUps.map(({ signal }) => stranger.pull(null, { wait: 12, signal })),
         );
         const own = user.pull(null, { wait: 12 });
-        await until(() => server.countWaiting() === 21);
+        await waitUntil(() => server.countWaiting() === 21);
         await user.push(newRecord());
         await own;
         assert.equal(server.countWaiting(), 20);
 
         hangUps.forEach((hangUp) => hangUp.abort());
         assert.deepEqual(new Set(await strangers), new Set(['aborted']));
-        await until(() => server.countWaiting() === 0);
+        await waitUntil(() => server.countWaiting() === 0);
     },
 );
