@@ -40,6 +40,18 @@ const WEAK_RANDOM = {
     message: 'getRandomBytes falls back to Math.random in development. Use getRandomValues.',
 };
 
+// Browsers and Node have these, so no test detects them. Hermes in React Native 0.86 does not.
+const BUILT_INS_MISSING_IN_HERMES = [
+    { property: 'toSorted' },
+    { property: 'throwIfAborted' },
+    { object: 'Array', property: 'fromAsync' },
+    { object: 'Object', property: 'groupBy' },
+    { object: 'Map', property: 'groupBy' },
+    { object: 'Iterator' },
+    { object: 'Uint8Array', property: 'fromBase64' },
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((builtIn) => ({ ...builtIn, message: 'Hermes does not implement it.' }));
+
 export default defineConfig([
     globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/']),
     expo,
@@ -66,6 +78,11 @@ export default defineConfig([
                 },
             ],
         },
+    },
+    {
+        files: [...CORE, ...SCREENS, 'device', 'extensions'].map((directory) => `${directory}/**`),
+        ignores: ['device/desktop/**'],
+        rules: { 'no-restricted-properties': ['error', ...BUILT_INS_MISSING_IN_HERMES] },
     },
     {
         files: ['{server,scripts,dev,test,bench}/**', '**/*.cjs'],
