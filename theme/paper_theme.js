@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 // Every one of Paper's roles is given, so that none of its stock purple can show.
 export function paperTheme({ dark, colors, fonts }) {
@@ -10,7 +10,9 @@ export function paperTheme({ dark, colors, fonts }) {
         [`${onName}Container`]: text,
     });
     return {
-        ...(dark ? MD3DarkTheme : MD3LightTheme),
+        // Importing MD3DarkTheme or MD3LightTheme would bundle all of Paper.
+        ...DefaultTheme,
+        dark,
         fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } }),
         colors: {
             ...role('primary', 'onPrimary', accent, accentSoft),
