@@ -52,6 +52,7 @@ const makeStyles = (theme) =>
             flex: 1,
             backgroundColor: theme.colors.page,
             ...(inBrowser && {
+                fontSynthesis: 'none',
                 colorScheme: theme.dark ? 'dark' : 'light',
                 scrollbarColor: `${theme.colors.selected} transparent`,
             }),
