@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import IconButton from './icon_button.js';
 import { useDialogs } from './use_dialogs.js';
 
-// A button that opens a menu. An item is {label, icon, onPress, danger, disabled, checked, divided, shortcut},
-// where `shortcut` is a name in the key table. Falsy items are left out.
+// A button that opens a menu. An item is {label, icon, onPress, danger, disabled, checked, divided, heading,
+// shortcut}, where `shortcut` is a name in the key table. Falsy items are left out.
 export default function ActionMenu({ items, icon = 'dots-vertical', label = 'More', ...rest }) {
     const dialogs = useDialogs();
     const ref = useRef(null);

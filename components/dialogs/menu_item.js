@@ -9,10 +9,25 @@ import Touchable from '../touchable.js';
 // Phones have no role for a choice within a menu.
 const CHOICE_ROLE = inBrowser ? 'menuitemradio' : 'radio';
 
-export default function MenuItem({ label, icon, danger, checked, shortcut, divided, disabled, onPress }) {
+export default function MenuItem({
+    label,
+    icon,
+    danger,
+    checked,
+    shortcut,
+    divided,
+    heading,
+    disabled,
+    onPress,
+}) {
     return (
         <View>
             {divided && <Divider bold style={styles.divider} />}
+            {heading && (
+                <Text kind="detail" style={styles.heading}>
+                    {heading}
+                </Text>
+            )}
             <Touchable
                 role={checked === undefined ? 'menuitem' : CHOICE_ROLE}
                 label={label}
@@ -42,5 +57,6 @@ const styles = StyleSheet.create({
         gap: 12,
     },
     label: { flex: 1, paddingVertical: 4 },
+    heading: { paddingHorizontal: 10, paddingTop: 6, paddingBottom: 2 },
     divider: { marginVertical: 4 },
 });

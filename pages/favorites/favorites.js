@@ -5,6 +5,7 @@ export default function Favorites() {
     return (
         <ItemBrowser
             title="Favorites"
+            listKey="favorites"
             readIds={(vault) => vault.favorites()}
             view="favoritesView"
             usualView="tiles"

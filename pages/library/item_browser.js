@@ -14,6 +14,7 @@ import { useListActions } from './use_list_actions.js';
 // Favorites. `readIds(vault)` gives the items, and `view` names the setting that remembers their look.
 export default function ItemBrowser({
     title,
+    listKey,
     readIds,
     view,
     usualView,
@@ -52,7 +53,14 @@ export default function ItemBrowser({
             )}
             <View style={styles.above}>{above}</View>
             {hasItems ? (
-                <ItemList readIds={readIds} tiles={tiles} selection={selection} actions={actions} />
+                <ItemList
+                    key={`${listKey}/${tiles}`}
+                    listKey={listKey}
+                    readIds={readIds}
+                    tiles={tiles}
+                    selection={selection}
+                    actions={actions}
+                />
             ) : (
                 <ScrollView contentContainerStyle={styles.empty}>{empty}</ScrollView>
             )}

@@ -1,19 +1,23 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { memo, useCallback, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useVaultValue } from '../../components/app_context.js';
 import { focusRow } from '../../components/focus_row.js';
+import { LIST_KEYBOARD_PROPS } from '../../components/list_keyboard_props.js';
+import { usePlace } from '../../components/use_go.js';
 import { useLayout } from '../../components/use_layout.js';
 import ItemCell from './item_cell.js';
 import ListKeys from './list_keys.js';
 import { useCellHandlers } from './use_cell_handlers.js';
+import { usePagedIds } from './use_paged_ids.js';
 
-// A list's work at each change grows with its length, so it is handed rows only as the user nears them.
-const FIRST_ROWS = 300;
 const NARROWEST_TILE = 150;
 
 const Cell = memo(ItemCell);
 const keyOf = (id) => id;
+
+// The first visible index for each `listKey`, so that a list mounts where the user left it.
+const scrollIndexCache = new Map();
 
 function useTileColumns() {
     const { width, fontScale } = useWindowDimensions();
@@ -21,43 +25,65 @@ function useTileColumns() {
     return Math.max(1, Math.floor((room - 16) / (NARROWEST_TILE * Math.max(1, fontScale * 0.8))));
 }
 
-export default function ItemList({ readIds, tiles, selection, actions }) {
-    const list = useRef(null);
-    const [reach, setReach] = useState(FIRST_ROWS);
-    const ids = useVaultValue((vault) => readIds(vault).slice(0, reach));
-    const tileColumns = useTileColumns();
-    const columns = tiles ? tileColumns : 1;
+// The index of the item that is open in the adjacent pane, or -1.
+function useOpenItemIndex(readIds) {
+    const { panes } = useLayout();
+    const itemId = usePlace((location) => (panes > 1 ? location.itemId : null));
+    return useVaultValue((vault) => (itemId ? readIds(vault).indexOf(itemId) : -1));
+}
+
+export default function ItemList({ listKey, readIds, tiles, selection, actions }) {
+    const listRef = useRef(null);
+    const [initialIndex] = useState(() => scrollIndexCache.get(listKey) ?? 0);
+    const [isLoaded, setIsLoaded] = useState(false);
+    const openItemIndex = useOpenItemIndex(readIds);
+    const { ids, loadThroughIndex, loadNextPage } = usePagedIds(
+        readIds,
+        Math.max(initialIndex, openItemIndex),
+    );
+    const tileColumnCount = useTileColumns();
+    const columnCount = tiles ? tileColumnCount : 1;
     const handlers = useCellHandlers({ readIds, selection, actions });
     const renderItem = useCallback(
         ({ item }) => <Cell id={item} tile={tiles} selection={selection} handlers={handlers} />,
         [tiles, selection, handlers],
     );
 
-    function focus(index, id) {
-        if (index >= reach) setReach(index + FIRST_ROWS);
+    useEffect(() => {
+        if (isLoaded && openItemIndex >= 0) {
+            listRef.current.scrollIndexIntoView({ index: openItemIndex, animated: false });
+        }
+    }, [isLoaded, openItemIndex]);
+
+    function handleFocusRow(index, id) {
+        loadThroughIndex(index);
         selection.focus(id);
-        focusRow(list.current, index, id);
+        focusRow(listRef.current, index, id);
     }
 
     return (
         <View style={styles.fill}>
             <ListKeys
                 readIds={readIds}
-                columns={columns}
+                columns={columnCount}
                 selection={selection}
                 actions={actions}
-                onFocusRow={focus}
+                onFocusRow={handleFocusRow}
             />
             <LegendList
-                key={`${tiles}-${columns}`}
-                ref={list}
+                key={columnCount}
+                ref={listRef}
                 recycleItems
                 data={ids}
                 keyExtractor={keyOf}
                 renderItem={renderItem}
-                numColumns={columns}
+                numColumns={columnCount}
                 estimatedItemSize={tiles ? 188 : 76}
-                onEndReached={() => ids.length === reach && setReach(reach * 2)}
+                initialScrollIndex={initialIndex > 0 && initialIndex < ids.length ? initialIndex : undefined}
+                {...LIST_KEYBOARD_PROPS}
+                onLoad={() => setIsLoaded(true)}
+                onFirstVisibleItemChanged={({ index }) => scrollIndexCache.set(listKey, index)}
+                onEndReached={loadNextPage}
                 onEndReachedThreshold={4}
                 style={styles.fill}
                 contentContainerStyle={styles.content}

@@ -21,6 +21,11 @@ const SORTS = [
     ['title', 'Sort by title', 'sort-alphabetical-ascending'],
 ];
 
+const createMenuSection = (items, heading) =>
+    items.map((item, index) =>
+        index === 0 ? { ...item, divided: true, heading } : { ...item, divided: false },
+    );
+
 export default function Library({ folderId = null }) {
     const go = useGo();
     const { panes } = useLayout();
@@ -63,17 +68,17 @@ export default function Library({ folderId = null }) {
     const folderItems = folder
         ? itemMenu([folder], actions).map((item) => ({ ...item, shortcut: undefined }))
         : [];
-    const section = (items) => items.map((item, index) => ({ ...item, divided: index === 0 }));
 
     return (
         <ItemBrowser
             title={folder?.title ?? 'Library'}
+            listKey={`${folderId}/${sort}`}
             readIds={(vault) => vault.children(folderId, sort)}
             view="libraryView"
             usualView="rows"
             onBack={onBack}
             status={panes < 3 && <SyncIcon />}
-            menu={[...section(sorts), ...section(folderItems)]}
+            menu={[...createMenuSection(sorts), ...createMenuSection(folderItems, 'This folder')]}
             above={
                 folder ? (
                     crumbs

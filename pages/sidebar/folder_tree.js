@@ -1,7 +1,8 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { memo, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { focusRow } from '../../components/focus_row.js';
+import { LIST_KEYBOARD_PROPS } from '../../components/list_keyboard_props.js';
 import { useGo, usePlace } from '../../components/use_go.js';
 import { useStable } from '../../components/use_stable.js';
 import { creationMenu, useCreate } from '../library/use_create.js';
@@ -16,10 +17,11 @@ const keyOf = ({ id }) => id;
 
 export default function FolderTree() {
     const go = useGo();
-    const list = useRef(null);
+    const listRef = useRef(null);
     const folderId = usePlace((place) => place.folderId);
     const { rows, toggle } = useTree(folderId);
     const [hasFocus, setHasFocus] = useState(false);
+    const [isLoaded, setIsLoaded] = useState(false);
     const actions = useListActions();
     const create = useCreate();
     const gestures = useRowGestures({
@@ -29,16 +31,19 @@ export default function FolderTree() {
     });
     const handlers = useStable({ ...gestures, toggle, open: go.folder });
 
-    const showCurrent = useEffectEvent(() => {
-        const index = rows.findIndex(({ id }) => id === folderId);
-        if (index >= 0) list.current?.scrollIndexIntoView({ index, animated: false });
-    });
-    useEffect(() => showCurrent(), [folderId]);
+    // Scrolls once per `folderId`, and not when expanding another folder shifts `currentIndex`.
+    const currentIndex = rows.findIndex(({ id }) => id === folderId);
+    const scrolledFolderId = useRef(null);
+    useEffect(() => {
+        if (!isLoaded || scrolledFolderId.current === folderId) return;
+        scrolledFolderId.current = folderId;
+        if (currentIndex >= 0) listRef.current.scrollIndexIntoView({ index: currentIndex, animated: false });
+    }, [isLoaded, folderId, currentIndex]);
 
-    const focusAt = (index) => rows[index] && focusRow(list.current, index, rows[index].id);
+    const focusAt = (index) => rows[index] && focusRow(listRef.current, index, rows[index].id);
     useTreeKeys({ hasFocus, rows, toggle, focusAt, actions });
 
-    const tabStop = rows.some(({ id }) => id === folderId) ? folderId : rows[0]?.id;
+    const tabStop = currentIndex >= 0 ? folderId : rows[0]?.id;
     const renderItem = useCallback(
         ({ item }) => <Row {...item} isTabStop={item.id === tabStop} handlers={handlers} />,
         [handlers, tabStop],
@@ -54,13 +59,15 @@ export default function FolderTree() {
             style={styles.fill}
         >
             <LegendList
-                ref={list}
+                ref={listRef}
                 recycleItems
                 data={rows}
                 extraData={tabStop}
                 keyExtractor={keyOf}
                 renderItem={renderItem}
                 estimatedItemSize={44}
+                onLoad={() => setIsLoaded(true)}
+                {...LIST_KEYBOARD_PROPS}
                 style={styles.fill}
             />
         </View>
