@@ -6,6 +6,7 @@ import { useGo, usePlace } from '../components/use_go.js';
 import { useLayout } from '../components/use_layout.js';
 import { useStyles } from '../theme/use_styles.js';
 import { TABS } from './go.js';
+import { useKeyboardVisible } from './use_keyboard_visible.js';
 
 const ICONS = {
     Library: 'folder-outline',
@@ -14,13 +15,14 @@ const ICONS = {
     Settings: 'cog-outline',
 };
 
-// Along the bottom of a phone, where an open page takes its room, and down the side of a tablet.
+// Along the bottom of a phone, unless a page or the keyboard is open, and down the side of a tablet.
 export default function TabBar() {
     const styles = useStyles(makeStyles);
     const go = useGo();
     const { tab, open } = usePlace();
     const rail = useLayout().panes > 1;
-    if (!rail && open.length > 0) return null;
+    const isKeyboardVisible = useKeyboardVisible();
+    if (!rail && (open.length > 0 || isKeyboardVisible)) return null;
     return (
         <View role="tablist" style={rail ? styles.rail : styles.bar}>
             {TABS.map((name) => {
