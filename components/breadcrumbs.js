@@ -1,12 +1,14 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useVaultValue } from './app_context.js';
-import Crumb from './crumb.js';
+import Crumb, { MAX_CRUMB_FONT_SCALE } from './crumb.js';
 import PathDialog from './folders/path_dialog.js';
 import Text from './text.js';
 import { useDialogs } from './use_dialogs.js';
 
 const MOST_IN_FULL = 3;
+// Non-breaking spaces widen the touch target.
+const ELLIPSIS = '\u00A0\u00A0…\u00A0\u00A0';
 
 // Library › A › B › C. A deeper path keeps its two ends, and the "…" between them lists every folder on the way.
 export default function Breadcrumbs({ folderId, onOpen, style }) {
@@ -23,7 +25,13 @@ export default function Breadcrumbs({ folderId, onOpen, style }) {
     }
 
     const separator = (
-        <Text kind="small" tone="quiet" aria-hidden>
+        <Text
+            kind="small"
+            tone="quiet"
+            aria-hidden
+            maxFontSizeMultiplier={MAX_CRUMB_FONT_SCALE}
+            style={styles.separator}
+        >
             {' › '}
         </Text>
     );
@@ -33,7 +41,7 @@ export default function Breadcrumbs({ folderId, onOpen, style }) {
             {shortened && (
                 <>
                     {separator}
-                    <Crumb whole title="  …  " label="Folders above" onPress={showPath} />
+                    <Crumb whole title={ELLIPSIS} label="Folders above" onPress={showPath} />
                 </>
             )}
             {(shortened ? path.slice(-2) : path).map(({ id, title }) => (
@@ -52,4 +60,7 @@ export default function Breadcrumbs({ folderId, onOpen, style }) {
     );
 }
 
-const styles = StyleSheet.create({ crumbs: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+    crumbs: { flexDirection: 'row', alignItems: 'center' },
+    separator: { flexShrink: 0 },
+});

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../theme/use_theme.js';
 import Icon from './icon.js';
 import Text from './text.js';
@@ -24,7 +23,7 @@ export default function Button({ label, kind = 'primary', icon, busy, onPress, s
             style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
             {...rest}
         >
-            {busy && <ActivityIndicator aria-hidden size={16} color={colors[tone]} />}
+            {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
             {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
             <Text bold tone={tone} style={styles.label}>
                 {label}

@@ -3,6 +3,8 @@ import Text from './text.js';
 import Touchable from './touchable.js';
 import { useDropTarget } from './use_drop_target.js';
 
+export const MAX_CRUMB_FONT_SCALE = 1.5;
+
 // When the line is too short, crumbs give up room unless they are `whole`.
 export default function Crumb({ folderId, title, label, current, whole, onPress }) {
     const drop = useDropTarget(folderId);
@@ -21,6 +23,7 @@ export default function Crumb({ folderId, title, label, current, whole, onPress 
                     bold={current}
                     tone={current || hovered || drop.over ? 'text' : 'quiet'}
                     numberOfLines={1}
+                    maxFontSizeMultiplier={MAX_CRUMB_FONT_SCALE}
                     style={drop.over && styles.over}
                 >
                     {title}

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { focusablesIn, inBrowser, listen, stepFocus } from '../browser.js';
+import FadeInView from './fade_in_view.js';
 import Layer from './layer.js';
 
 // Takes the focus, keeps Tab inside, and hands the focus back before the dialog's caller goes on.
@@ -30,7 +31,9 @@ export default function DialogLayer({ dialog, inFront }) {
 
     return (
         <Layer ref={ref} inFront={inFront} style={StyleSheet.absoluteFill}>
-            <dialog.Component {...dialog.props} onClose={dialog.close} />
+            <FadeInView style={StyleSheet.absoluteFill}>
+                <dialog.Component {...dialog.props} onClose={dialog.close} />
+            </FadeInView>
         </Layer>
     );
 }

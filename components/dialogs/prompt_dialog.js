@@ -27,7 +27,8 @@ export default function PromptDialog({
         >
             <TextField
                 autoFocus
-                selectTextOnFocus={text === initial}
+                // The web selects on a timer, which would overwrite the first character typed into an empty field.
+                selectTextOnFocus={initial !== '' && text === initial}
                 returnKeyType="done"
                 blurOnSubmit={false}
                 value={text}

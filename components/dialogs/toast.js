@@ -1,59 +1,73 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../theme/use_styles.js';
 import Button from '../button.js';
 import Text from '../text.js';
 import { useDialogs } from '../use_dialogs.js';
+import { useGo } from '../use_go.js';
 import { useKeys } from '../use_keys.js';
 import { useLayout } from '../use_layout.js';
+import FadeInView from './fade_in_view.js';
 
 const SHOWN_MS = 8000;
-const ABOVE_NEW_BUTTON = 160;
+
+const subscribeToNothing = () => () => {};
+
+// On one pane the toast clears the tab bar and the + button, or an open page's bottom toolbar.
+// `go` is null outside an open vault.
+function getBottomOffset(paneCount, go) {
+    if (paneCount > 1) return 24;
+    return go?.getState().open.length === 0 ? 160 : 64;
+}
 
 export default function Toast({ message, undo, onClose }) {
     const styles = useStyles(makeStyles);
     const dialogs = useDialogs();
     const { panes } = useLayout();
-    const marginBottom = useSafeAreaInsets().bottom + (panes === 1 ? ABOVE_NEW_BUTTON : 24);
-    const [held, setHeld] = useState(false);
+    const go = useGo();
+    const bottomOffset = useSyncExternalStore(go?.subscribe ?? subscribeToNothing, () =>
+        getBottomOffset(panes, go),
+    );
+    const marginBottom = useSafeAreaInsets().bottom + bottomOffset;
+    const [isHovered, setIsHovered] = useState(false);
     const expire = useEffectEvent(onClose);
 
     useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
     useEffect(() => {
-        if (held) return undefined;
+        if (isHovered) return undefined;
         const timer = setTimeout(() => expire(), SHOWN_MS);
         return () => clearTimeout(timer);
-    }, [held]);
+    }, [isHovered]);
 
-    const takeBack = () => {
+    const handleUndo = () => {
         onClose();
         dialogs.attempt(undo);
     };
-    useKeys({ undo: undo && takeBack });
+    useKeys({ undo: undo && handleUndo });
 
     return (
         <KeyboardAvoidingView
             behavior="padding"
-            style={[StyleSheet.absoluteFill, styles.place, panes > 1 && styles.inCorner]}
+            style={[StyleSheet.absoluteFill, styles.container, panes > 1 && styles.inCorner]}
         >
-            <View
-                onPointerEnter={() => setHeld(true)}
-                onPointerLeave={() => setHeld(false)}
+            <FadeInView
+                onPointerEnter={() => setIsHovered(true)}
+                onPointerLeave={() => setIsHovered(false)}
                 style={[styles.toast, { marginBottom }]}
             >
                 <Text kind="small" role="alert" numberOfLines={4} style={styles.message}>
                     {message}
                 </Text>
-                {undo && <Button kind="plain" label="Undo" onPress={takeBack} />}
-            </View>
+                {undo && <Button kind="plain" label="Undo" onPress={handleUndo} />}
+            </FadeInView>
         </KeyboardAvoidingView>
     );
 }
 
 const makeStyles = (theme) =>
     StyleSheet.create({
-        place: {
+        container: {
             paddingHorizontal: 24,
             alignItems: 'center',
             justifyContent: 'flex-end',
@@ -67,7 +81,9 @@ const makeStyles = (theme) =>
             borderRadius: 12,
             flexDirection: 'row',
             alignItems: 'center',
-            backgroundColor: theme.colors.selected,
+            borderWidth: 1,
+            borderColor: theme.colors.edge,
+            backgroundColor: theme.colors.raised,
             boxShadow: `0 6px 20px -8px ${theme.colors.scrim}`,
         },
         message: { flexShrink: 1, paddingHorizontal: 12, paddingVertical: 8 },

@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: 12,
     },
-    name: { flex: 1 },
+    name: { flex: 1, textAlign: 'left' },
 });
