@@ -87,6 +87,7 @@ export async function runImport(parts, vault, plan, { folderId = null, signal, o
         const emptyFolders = folders.filter((folder) => !nonEmptyFolders.has(folder) && !folder.trashed);
         if (!isRepeatedImport) emptyFolders.forEach(resolveFolderId);
         await writer.flush();
+        await plan.scheduler.checkpoint();
     }
 
     try {
