@@ -12,18 +12,21 @@ function sharedLength(limit, sameBetween) {
 
 const fromEnd = (text, near, far) => text.slice(text.length - far, text.length - near);
 
-// The one stretch that holds every difference between two texts.
-export function changeBetween(before, after) {
-    const shorter = Math.min(before.length, after.length);
-    const start = sharedLength(shorter, (from, to) => before.slice(from, to) === after.slice(from, to));
-    const tail = sharedLength(
-        shorter - start,
+// The one range that holds every difference between two texts. It starts no later than `maxStart`.
+export function computeChange(before, after, maxStart = Infinity) {
+    const minLength = Math.min(before.length, after.length);
+    const start = sharedLength(
+        Math.min(minLength, maxStart),
+        (from, to) => before.slice(from, to) === after.slice(from, to),
+    );
+    const suffixLength = sharedLength(
+        minLength - start,
         (near, far) => fromEnd(before, near, far) === fromEnd(after, near, far),
     );
     return {
         start,
-        removed: before.slice(start, before.length - tail),
-        inserted: after.slice(start, after.length - tail),
+        removed: before.slice(start, before.length - suffixLength),
+        inserted: after.slice(start, after.length - suffixLength),
     };
 }
 
@@ -32,7 +35,7 @@ export const applyChange = (text, { start, removed, inserted }) =>
 
 // Where a caret belongs once someone else has changed the text around it.
 export function carryPosition(position, before, after) {
-    const { start, removed, inserted } = changeBetween(before, after);
+    const { start, removed, inserted } = computeChange(before, after);
     if (position <= start) return position;
     const offset = position - start;
     if (offset >= removed.length) return position + inserted.length - removed.length;

@@ -1,9 +1,9 @@
-import { applyChange, changeBetween } from './text_change.js';
+import { applyChange, computeChange } from './text_change.js';
 
 const PAUSE_MS = 1000;
 const KEYSTROKES_PER_STEP = 60;
 const MAX_STEPS = 500;
-const MAX_KEPT_LENGTH = 8_000_000;
+const MAX_TOTAL_LENGTH = 8_000_000;
 
 // A slice keeps the whole text that it was cut from in memory. A copy does not.
 const detached = (change) => JSON.parse(JSON.stringify(change));
@@ -19,26 +19,31 @@ export function createUndoHistory(now = Date.now) {
 
     function endRun() {
         if (run && run.before !== run.after) {
-            past.push({ field: run.field, ...detached(changeBetween(run.before, run.after)) });
-            let kept = past.reduce((sum, step) => sum + lengthOf(step), 0);
-            while (past.length > MAX_STEPS || (past.length > 1 && kept > MAX_KEPT_LENGTH)) {
-                kept -= lengthOf(past.shift());
+            const { field, before, after, selection } = run;
+            // Next to repeated characters, only the selection tells where the edit was made.
+            const maxStart =
+                selection && Math.min(selection.start, selection.end + after.length - before.length);
+            past.push({ field, ...detached(computeChange(before, after, maxStart)) });
+            let totalLength = past.reduce((sum, step) => sum + lengthOf(step), 0);
+            while (past.length > MAX_STEPS || (past.length > 1 && totalLength > MAX_TOTAL_LENGTH)) {
+                totalLength -= lengthOf(past.shift());
             }
         }
         run = null;
     }
 
-    function record(field, before, after) {
-        const growth = after.length - before.length;
-        const continues =
+    // `selection` is the {start, end} range in `before`, if it is known.
+    function recordEdit(field, before, after, selection) {
+        const lengthDelta = after.length - before.length;
+        const isSameRun =
             run?.field === field &&
-            run.growth === growth &&
-            Math.abs(growth) === 1 &&
+            run.lengthDelta === lengthDelta &&
+            Math.abs(lengthDelta) === 1 &&
             run.keystrokes < KEYSTROKES_PER_STEP &&
             now() - run.at < PAUSE_MS;
-        if (!continues) {
+        if (!isSameRun) {
             endRun();
-            run = { field, before, growth, keystrokes: 0 };
+            run = { field, before, selection, lengthDelta, keystrokes: 0 };
         }
         Object.assign(run, { after, at: now(), keystrokes: run.keystrokes + 1 });
         future = [];
@@ -61,7 +66,7 @@ export function createUndoHistory(now = Date.now) {
     }
 
     return {
-        record,
+        recordEdit,
         forget,
         undo: (texts) => travel(past, future, texts),
         redo: (texts) => travel(future, past, texts),

@@ -105,7 +105,12 @@ export function createWriting(vault, { id, folderId, isNew, prefill }) {
         type(field, text) {
             const before = store.getState()[field];
             if (text === before) return;
-            history.record(field, before, text);
+            history.recordEdit(
+                field,
+                before,
+                text,
+                bookmark.caret?.field === field ? bookmark.caret : undefined,
+            );
             write({ [field]: text });
         },
         async ensureStored() {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { applyChange, carryPosition, changeBetween } from '../../pages/editor/text_change.js';
+import { applyChange, carryPosition, computeChange } from '../../pages/editor/text_change.js';
 import { createUndoHistory } from '../../pages/editor/undo_history.js';
 import { createWordCounter } from '../../pages/editor/word_count.js';
 
@@ -9,12 +9,12 @@ const anyText = fc.string({ unit: fc.constantFrom('a', 'b', ' ', '\n', 'äº¬', 'ã
 const check = (...property) => fc.assert(fc.property(...property), { seed: 1, numRuns: 300 });
 
 test('a change turns one text into the other', () => {
-    check(anyText, anyText, (before, after) => applyChange(before, changeBetween(before, after)) === after);
+    check(anyText, anyText, (before, after) => applyChange(before, computeChange(before, after)) === after);
 });
 
 test('a change in a long text holds only what differs', () => {
     const [head, tail] = ['head '.repeat(5000), ' tail'.repeat(3000)];
-    assert.deepEqual(changeBetween(`${head}old${tail}`, `${head}new${tail}`), {
+    assert.deepEqual(computeChange(`${head}old${tail}`, `${head}new${tail}`), {
         start: head.length,
         removed: 'old',
         inserted: 'new',
@@ -52,7 +52,7 @@ function typist() {
     const history = createUndoHistory(() => clock.now);
     const texts = { title: '', body: '' };
     const put = (field, text) => {
-        history.record(field, texts[field], text);
+        history.recordEdit(field, texts[field], text);
         texts[field] = text;
     };
     const type = (field, letters) => [...letters].forEach((letter) => put(field, texts[field] + letter));
@@ -94,4 +94,24 @@ test('a paste of any size can be undone', () => {
     put('body', 'kept');
     put('body', 'x'.repeat(9_000_000));
     assert.equal(step('undo').body, 'kept');
+});
+
+test('undoing an insertion before the same letter restores the caret', () => {
+    const history = createUndoHistory();
+    history.recordEdit('body', 'Pack bags', 'Pack both bags', { start: 5, end: 5 });
+    assert.deepEqual(history.undo({ body: 'Pack both bags' }), {
+        field: 'body',
+        text: 'Pack bags',
+        caret: 5,
+    });
+});
+
+test('undoing a deletion before the same letter restores the caret', () => {
+    const history = createUndoHistory();
+    history.recordEdit('body', 'Pack both bags', 'Pack bags', { start: 10, end: 10 });
+    assert.deepEqual(history.undo({ body: 'Pack bags' }), {
+        field: 'body',
+        text: 'Pack both bags',
+        caret: 10,
+    });
 });
