@@ -4,7 +4,7 @@ import TextField from '../../components/text_field.js';
 import Panel from './panel.js';
 
 export default function OtherApp({ phoneSystem }) {
-    const [text, setText] = useState('foldaway://new-note?text=Hi');
+    const [text, setText] = useState('foldaway://todo');
     return (
         <Panel title="Another app stand-in">
             <TextField label="Link or text" value={text} onChangeText={setText} />

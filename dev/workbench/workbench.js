@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useColorScheme } from 'react-native';
+import Text from '../../components/text.js';
 import { SURFACES } from '../../theme/palettes.js';
 import Themed from '../../theme/themed.js';
 import AppFrame from './app_frame.js';
 import Assistant from './assistant.js';
 import OtherApp from './other_app.js';
-import Switches from './switches.js';
 import { createPhoneSystem } from './phone_system.js';
+import Switches from './switches.js';
 import Watch from './watch/watch.js';
 import Widgets from './widgets/widgets.js';
 
@@ -21,36 +22,42 @@ export default function Workbench() {
         <Themed>
             <main style={{ ...styles.page, colorScheme, background: SURFACES[colorScheme].page }}>
                 <AppFrame phoneSystem={phoneSystem} {...(isDesktopSize ? DESKTOP_SIZE : PHONE_SIZE)} />
-                <div style={{ ...styles.column, width: 370 }}>
-                    <Widgets phoneSystem={phoneSystem} colorScheme={colorScheme} />
-                    <Assistant phoneSystem={phoneSystem} />
-                </div>
-                <div style={{ ...styles.column, width: 268 }}>
-                    <Watch phoneSystem={phoneSystem} />
-                </div>
-                <div style={{ ...styles.column, width: 268 }}>
-                    <Switches
-                        phoneSystem={phoneSystem}
-                        isDesktopSize={isDesktopSize}
-                        onDesktopSizeChange={setDesktopSize}
-                    />
-                    <OtherApp phoneSystem={phoneSystem} />
+                <div style={styles.standIns}>
+                    <header style={styles.header}>
+                        <Text kind="heading" role="heading" aria-level={1}>
+                            Foldaway workbench
+                        </Text>
+                        <Text kind="detail">
+                            The app, beside stand-ins for what only a phone has. Turn on Sample notes to fill
+                            them.
+                        </Text>
+                    </header>
+                    <div style={{ ...styles.column, width: 394 }}>
+                        <Widgets phoneSystem={phoneSystem} colorScheme={colorScheme} />
+                        <Assistant phoneSystem={phoneSystem} />
+                    </div>
+                    <div style={styles.column}>
+                        <Watch phoneSystem={phoneSystem} />
+                    </div>
+                    <div style={styles.column}>
+                        <Switches
+                            phoneSystem={phoneSystem}
+                            isDesktopSize={isDesktopSize}
+                            onDesktopSizeChange={setDesktopSize}
+                        />
+                        <OtherApp phoneSystem={phoneSystem} />
+                    </div>
                 </div>
             </main>
         </Themed>
     );
 }
 
+const WRAPPING_ROW = { display: 'flex', flexWrap: 'wrap', alignContent: 'flex-start', gap: 16 };
+
 const styles = {
-    page: {
-        display: 'flex',
-        flex: 1,
-        flexWrap: 'wrap',
-        alignContent: 'flex-start',
-        justifyContent: 'safe center',
-        gap: 16,
-        padding: 16,
-        overflow: 'auto',
-    },
-    column: { display: 'flex', flexDirection: 'column', gap: 16 },
+    page: { ...WRAPPING_ROW, flex: 1, justifyContent: 'safe center', padding: 16, overflow: 'auto' },
+    standIns: { ...WRAPPING_ROW, flex: '1 1 394px', maxWidth: 962 },
+    header: { display: 'flex', flexDirection: 'column', gap: 4, width: '100%', paddingTop: 8 },
+    column: { display: 'flex', flexDirection: 'column', gap: 16, width: 268 },
 };

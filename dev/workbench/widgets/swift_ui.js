@@ -49,7 +49,10 @@ const VIEWS = {
     HStack: (props) => renderBox({ ...STACK_STYLE, alignItems: 'center', gap: props.spacing }, props),
     VStack: (props) => {
         const alignItems = props.alignment === 'leading' ? 'flex-start' : 'center';
-        return renderBox({ ...STACK_STYLE, flexDirection: 'column', alignItems, gap: props.spacing }, props);
+        return renderBox(
+            { ...STACK_STYLE, flexDirection: 'column', alignSelf: 'stretch', alignItems, gap: props.spacing },
+            props,
+        );
     },
     Spacer: (props) => renderBox({ flex: 1 }, props),
     Text: (props) => renderBox({ overflowWrap: 'anywhere' }, props),

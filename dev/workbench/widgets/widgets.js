@@ -20,19 +20,32 @@ export default function Widgets({ phoneSystem, colorScheme }) {
 
     return (
         <Panel title="Widget stand-ins">
-            {WIDGETS.map(({ label, width, renderLayout }) => (
-                <div
-                    key={label}
-                    role="group"
-                    aria-label={label}
-                    onClick={openTargetUrl}
-                    onKeyDown={(event) => event.key === 'Enter' && openTargetUrl(event)}
-                    style={{ display: 'flex', width, height: 158, borderRadius: 22, overflow: 'hidden' }}
-                >
-                    {renderLayout(content ?? {}, { colorScheme })}
-                </div>
-            ))}
+            <div style={styles.wallpaper}>
+                {WIDGETS.map(({ label, width, renderLayout }) => (
+                    <div
+                        key={label}
+                        role="group"
+                        aria-label={label}
+                        onClick={openTargetUrl}
+                        onKeyDown={(event) => event.key === 'Enter' && openTargetUrl(event)}
+                        style={{ ...styles.widget, width }}
+                    >
+                        {renderLayout(content ?? {}, { colorScheme })}
+                    </div>
+                ))}
+            </div>
             <StorageInspector label="Stored for the widgets" value={content} />
         </Panel>
     );
 }
+
+const styles = {
+    wallpaper: {
+        display: 'grid',
+        gap: 12,
+        padding: 12,
+        borderRadius: 12,
+        background: 'linear-gradient(160deg, #5B7FB4, #34406B)',
+    },
+    widget: { display: 'flex', height: 158, borderRadius: 22, overflow: 'hidden' },
+};
