@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useVaultValue } from '../../components/app_context.js';
-import { titleOf, TYPE_ICONS } from '../../components/describe_entry.js';
+import { TYPE_ICONS } from '../../components/describe_entry.js';
 import Icon from '../../components/icon.js';
 import Text from '../../components/text.js';
 import Touchable from '../../components/touchable.js';
@@ -19,32 +19,32 @@ export default memo(function ResultRow({ id, query, onOpen }) {
     const match = useMatch(entry, query);
     if (!entry) return null;
 
-    const title = titleOf(entry);
-    const snippet = match?.snippet?.map(({ text }) => text).join('');
     return (
         <Touchable
-            label={title}
-            accessibilityHint={[entry.isLocked && 'Locked', snippet, path].filter(Boolean).join(', ')}
             aria-current={isOpen || undefined}
-            dataSet={{ result: id }}
+            dataSet={{ row: id }}
             onPress={() => onOpen(id, query)}
             style={[styles.row, isOpen && styles.open]}
         >
-            <View style={styles.words}>
+            <View style={styles.content}>
                 <MarkedText
                     kind="title"
                     tone={entry.type === 'folder' ? 'text' : 'accent'}
                     numberOfLines={2}
-                    pieces={match && entry.title ? match.title : [{ text: title }]}
+                    pieces={match?.title ?? [{ text: entry.title }]}
                 />
-                {Boolean(snippet) && <MarkedText kind="small" numberOfLines={2} pieces={match.snippet} />}
+                {match?.snippet && <MarkedText kind="small" numberOfLines={2} pieces={match.snippet} />}
                 <Text kind="detail" numberOfLines={1}>
                     {path}
                 </Text>
             </View>
             {entry.type !== 'note' && <Icon name={TYPE_ICONS[entry.type]} size={20} />}
             {entry.isProtected && (
-                <Icon name={entry.isLocked ? 'lock' : 'lock-open-variant-outline'} size={20} />
+                <Icon
+                    name={entry.isLocked ? 'lock' : 'lock-open-variant-outline'}
+                    label={entry.isLocked ? 'Locked' : 'Unlocked'}
+                    size={20}
+                />
             )}
         </Touchable>
     );
@@ -65,5 +65,5 @@ const makeStyles = (theme) =>
             backgroundColor: theme.colors.card,
         },
         open: { backgroundColor: theme.colors.selected },
-        words: { flex: 1, gap: 3 },
+        content: { flex: 1, gap: 3 },
     });

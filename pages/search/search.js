@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useVault } from '../../components/app_context.js';
 import { inBrowser } from '../../components/browser.js';
 import { countOf } from '../../components/count_of.js';
-import { focusRow } from '../../components/focus_row.js';
+import { focusedRow, focusRow } from '../../components/focus_row.js';
 import Text from '../../components/text.js';
 import { useDialogs } from '../../components/use_dialogs.js';
 import { useGo, usePlace } from '../../components/use_go.js';
@@ -34,42 +34,49 @@ export default function Search() {
     const go = useGo();
     const { attempt } = useDialogs();
     const { panes } = useLayout();
-    const onThisTab = usePlace(({ tab }) => tab === 'Search');
+    const isActiveTab = usePlace(({ tab }) => tab === 'Search');
     const [query, setQuery] = useState('');
-    const found = useSearch(query, { paused: !onThisTab });
-    const field = useRef(null);
-    const list = useRef(null);
+    const searchState = useSearch(query, { paused: !isActiveTab });
+    const { results } = searchState;
+    const fieldRef = useRef(null);
+    const listRef = useRef(null);
 
     useEffect(() => {
-        if (onThisTab && go.getState().open.length === 0) field.current.focus();
-    }, [onThisTab, go]);
+        if (isActiveTab && go.getState().open.length === 0) fieldRef.current.focus();
+    }, [isActiveTab, go]);
 
-    const open = useCallback(
-        (id, words) => attempt(() => openAtMatch(vault, go, id, words)),
+    const openResult = useCallback(
+        (id, resultQuery) => attempt(() => openAtMatch(vault, go, id, resultQuery)),
         [attempt, go, vault],
     );
     const renderItem = useCallback(
-        ({ item, extraData }) => <ResultRow id={item.id} query={extraData} onOpen={open} />,
-        [open],
+        ({ item, extraData }) => <ResultRow id={item.id} query={extraData} onOpen={openResult} />,
+        [openResult],
     );
 
-    function type(text) {
+    function changeQuery(text) {
         setQuery(text);
-        list.current?.scrollToOffset({ offset: 0, animated: false });
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
 
     function focusResult(index) {
-        const id = found.results[index]?.id;
-        if (id) focusRow(list.current, index, `[data-result="${id}"]`);
-        else if (index < 0) field.current.focus();
+        if (index < 0) fieldRef.current.focus();
+        else if (index < results.length) focusRow(listRef.current, index, results[index].id);
     }
 
-    const step = (by) =>
-        focusResult(found.results.map(keyOf).indexOf(document.activeElement.dataset.result) + by);
-    useKeys({ next: () => step(1), previous: () => step(-1), search: () => field.current.focus() });
+    function moveFocus(offset) {
+        const focusedIndex = results.findIndex(({ id }) => id === focusedRow());
+        focusResult(focusedIndex + offset);
+    }
 
-    function onFieldKey(event) {
-        if (event.key !== 'ArrowDown') return;
+    useKeys({
+        next: () => moveFocus(1),
+        previous: () => moveFocus(-1),
+        search: () => fieldRef.current.focus(),
+    });
+
+    function handleFieldKeyPress(event) {
+        if (event.nativeEvent.key !== 'ArrowDown') return;
         event.preventDefault();
         focusResult(0);
     }
@@ -77,26 +84,26 @@ export default function Search() {
     return (
         <View role="search" style={styles.fill}>
             <SearchField
-                ref={field}
+                ref={fieldRef}
                 label="Search notes"
                 value={query}
-                onChangeText={type}
-                onKeyPress={onFieldKey}
+                onChangeText={changeQuery}
+                onKeyPress={handleFieldKeyPress}
                 blurOnSubmit={!inBrowser}
                 onSubmitEditing={() => inBrowser && focusResult(0)}
                 style={[styles.field, panes === 1 && styles.fieldAtTop]}
             />
             <Text kind="detail" role="status" aria-live="polite" style={styles.count}>
-                {describeCount(found)}
+                {describeCount(searchState)}
             </Text>
-            {found.results.length === 0 ? (
-                <NoResults found={found} />
+            {results.length === 0 ? (
+                <NoResults found={searchState} />
             ) : (
                 <LegendList
-                    ref={list}
+                    ref={listRef}
                     recycleItems
-                    data={found.results}
-                    extraData={found.query}
+                    data={results}
+                    extraData={searchState.query}
                     keyExtractor={keyOf}
                     renderItem={renderItem}
                     estimatedItemSize={110}
