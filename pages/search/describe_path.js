@@ -1,8 +1,12 @@
-const MOST_IN_FULL = 3;
+const SEPARATOR = ' › ';
+// About one line of a result row on a phone.
+const MAX_FULL_PATH_LENGTH = 40;
 
-// "Work › Admin". A deep path keeps its two ends.
+// Returns a path such as "Work › Admin". Above MAX_FULL_PATH_LENGTH it keeps only its first and last folder.
 export function describePath(vault, id) {
-    const path = vault.path(id);
-    const shown = path.length > MOST_IN_FULL ? [path[0], { title: '…' }, ...path.slice(-2)] : path;
-    return shown.map(({ title }) => title).join(' › ') || 'Library';
+    const titles = vault.path(id).map(({ title }) => title);
+    if (titles.length === 0) return 'Library';
+    const fullPath = titles.join(SEPARATOR);
+    if (titles.length <= 2 || fullPath.length <= MAX_FULL_PATH_LENGTH) return fullPath;
+    return [titles[0], '…', titles.at(-1)].join(SEPARATOR);
 }
