@@ -47,6 +47,6 @@ const makeStyles = (theme) =>
             gap: 14,
         },
         active: { backgroundColor: theme.colors.selected },
-        label: { flex: 1 },
+        label: { flexShrink: 1, marginRight: 'auto' },
         path: { maxWidth: '40%' },
     });

@@ -49,9 +49,9 @@ const makeStyles = (theme) =>
             flexWrap: 'wrap',
             gap: 8,
             columnGap: 2,
-            justifyContent: 'space-between',
         },
-        item: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+        // `minWidth` caps the grid at four columns, so the 24 words always fill whole rows.
+        item: { minWidth: '24%', flexGrow: 1, flexDirection: 'row', alignItems: 'baseline', gap: 6 },
         number: { textAlign: 'right' },
         word: { fontFamily: theme.fonts.mono, fontSize: 15 },
     });

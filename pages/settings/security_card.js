@@ -22,9 +22,10 @@ export default function SecurityCard() {
         if (!on && (await passcode.ask('Turn off app lock'))) await session.appLock.turnOff();
     }
 
-    // Whoever holds an open app must not be able to let their own finger in.
-    async function setBiometric(on) {
-        if (!on || (await passcode.ask('Use face or fingerprint'))) await session.appLock.setBiometric(on);
+    // Enabling requires the passcode, so that someone holding the unlocked app cannot enroll their biometrics.
+    async function setBiometric(isEnabled) {
+        if (isEnabled && !(await passcode.ask('Turn on face or fingerprint'))) return;
+        await session.appLock.setBiometric(isEnabled);
     }
 
     const announcing = (flow, message) => async () => (await flow()) && dialogs.toast(message);
