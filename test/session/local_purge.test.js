@@ -16,8 +16,6 @@ async function createDeviceWithDeletedNote(t, deviceOptions) {
 // Launches the app under a mock clock. `advanceTime` also waits for each purge that it starts.
 async function launchWithMockClock(t, device, dateOffsetMs = 0) {
     const clock = installClock(t);
-    // Closing a session stops its sync engine, which needs real timers.
-    t.after(() => t.mock.timers.reset());
     clock.moveDate(dateOffsetMs);
     const vault = vaultOf(await device.launch());
     const purgeSpy = t.mock.method(vault, 'purgeExpired');
