@@ -7,7 +7,7 @@ import { heldField, holdField } from './held_fields.js';
 
 const TOO_LONG = `A to-do can have at most ${LIMITS.itemLength} characters`;
 
-const linesOf = (text) => text.split(/[\r\n]+/).filter((line) => line.trim());
+export const splitLines = (text) => text.split(/[\r\n]+/).filter((line) => line.trim());
 const isShortEnough = (line) => fits(line.trim(), LIMITS.itemLength);
 const isTooLong = (line) => !isShortEnough(line);
 
@@ -19,7 +19,7 @@ function createNewItems(vault, listId) {
     let parkedText = '';
     let savesUnderWay = 0;
 
-    const show = (text) => store.set({ text, error: linesOf(text).some(isTooLong) ? TOO_LONG : null });
+    const show = (text) => store.set({ text, error: splitLines(text).some(isTooLong) ? TOO_LONG : null });
 
     async function write([first, ...rest]) {
         const { parkedId } = store.getState();
@@ -35,7 +35,7 @@ function createNewItems(vault, listId) {
             else if (parkedId) await vault.remove([parkedId]).finally(() => store.set({ parkedId: null }));
             parkedText = '';
         } catch (failure) {
-            const text = [...lines, ...linesOf(store.getState().text)].join('\n');
+            const text = [...lines, ...splitLines(store.getState().text)].join('\n');
             store.set({ text, error: describeError(failure) });
         }
         savesUnderWay -= 1;
@@ -43,7 +43,7 @@ function createNewItems(vault, listId) {
 
     // The field empties at once, so that the next item can be typed while this one is being stored.
     function submit() {
-        const lines = linesOf(store.getState().text);
+        const lines = splitLines(store.getState().text);
         show(lines.filter(isTooLong).join('\n'));
         savesUnderWay += 1;
         return inTurn(() => add(lines.filter(isShortEnough)));
@@ -64,7 +64,7 @@ function createNewItems(vault, listId) {
         subscribe: store.subscribe,
         getState: store.getState,
         hasUnsaved: () => savesUnderWay > 0 || store.getState().text.trim() !== parkedText.trim(),
-        flush: () => (linesOf(store.getState().text).length === 1 ? inTurn(park) : submit()),
+        flush: () => (splitLines(store.getState().text).length === 1 ? inTurn(park) : submit()),
         submit,
         // Return adds no line break, so a new one means that lines were pasted.
         type(text) {

@@ -7,10 +7,11 @@ import { useKeys } from '../../components/use_keys.js';
 import { useStyles } from '../../theme/use_styles.js';
 import GrowingInput from '../editor/growing_input.js';
 import { lineEdit } from './line_edit.js';
+import { splitLines } from './new_items.js';
 import { makeRowStyles } from './row_styles.js';
 
 // Edits a to-do in place. Losing the focus ends it, and so does Return, which hands the focus to `nextFocus`.
-export default function TodoField({ item, secret, nextFocus, onFocusChange, onFinish }) {
+export default function TodoField({ item, secret, nextFocus, onInsertLines, onFocusChange, onFinish }) {
     const row = useStyles(makeRowStyles);
     const vault = useVault();
     const input = useRef(null);
@@ -20,6 +21,17 @@ export default function TodoField({ item, secret, nextFocus, onFocusChange, onFi
 
     const leave = () => (inBrowser ? nextFocus.current.focus() : input.current.blur());
     useKeys({ escape: (event) => event?.target === input.current && leave() });
+
+    // Pasted lines after the first become items of their own. If that fails, they stay in the field.
+    function handleChangeText(value) {
+        const [firstLine, ...otherLines] = splitLines(value);
+        if (otherLines.length === 0) {
+            edit.type(value, item.text);
+        } else {
+            edit.type(firstLine, item.text);
+            onInsertLines(otherLines).catch(() => edit.type(value, item.text));
+        }
+    }
 
     async function handleBlur() {
         onFocusChange(false);
@@ -37,7 +49,7 @@ export default function TodoField({ item, secret, nextFocus, onFocusChange, onFi
                 scrollEnabled={false}
                 secret={secret}
                 value={text ?? item.text}
-                onChangeText={(typed) => edit.type(typed, item.text)}
+                onChangeText={handleChangeText}
                 onReturn={leave}
                 onFocus={() => onFocusChange(true)}
                 onBlur={handleBlur}

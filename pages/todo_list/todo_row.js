@@ -29,13 +29,13 @@ function TodoRow({ item, actions, drag, secret, isFound, onEditingChange }) {
     }
 
     function finishEditing(outcome) {
-        if (outcome === 'blank') actions.remove(id);
+        if (outcome === 'blank') actions.removeItem(id);
         if (outcome !== 'open') setEditing(false);
     }
 
     return (
         <View dataSet={{ todo: id }} style={[styles.row, isLifted && styles.lifted]}>
-            <SwipeToDelete radius={12} enabled={!isEditing} onDelete={() => actions.remove(id)}>
+            <SwipeToDelete radius={12} enabled={!isEditing} onDelete={() => actions.removeItem(id)}>
                 <View
                     ref={card}
                     onContextMenu={openMenuAtPointer}
@@ -48,13 +48,14 @@ function TodoRow({ item, actions, drag, secret, isFound, onEditingChange }) {
                         aria-checked={done}
                         icon={tickIcon(done)}
                         tone={done ? 'accent' : 'quiet'}
-                        onPress={() => actions.toggle(item)}
+                        onPress={() => actions.toggleItem(item)}
                     />
                     {isEditing ? (
                         <TodoField
                             item={item}
                             secret={secret}
                             nextFocus={tick}
+                            onInsertLines={(lines) => actions.insertItemsAfter(id, lines)}
                             onFocusChange={(isFocused) => onEditingChange(isFocused ? id : null)}
                             onFinish={finishEditing}
                         />

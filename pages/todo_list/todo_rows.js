@@ -2,8 +2,8 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore, useVaultValue } from '../../components/app_context.js';
-import { inBrowser } from '../../components/browser.js';
 import EmptyState from '../../components/empty_state.js';
+import { LIST_KEYBOARD_PROPS } from '../../components/list_keyboard_props.js';
 import { useStable } from '../../components/use_stable.js';
 import { PADDED_COLUMN } from '../editor/column.js';
 import { useKeyboardResize } from '../editor/use_keyboard_resize.js';
@@ -51,7 +51,7 @@ export default function TodoRows({ listId, at, adding, secret }) {
                 if (index >= 0) list.current.scrollIndexIntoView({ index, animated: false });
             }),
     });
-    const actions = useRowActions(items, views.reveal);
+    const actions = useRowActions(listId, items, views);
     const [drag] = useState(() => createDrag({ ...views, onDrop: actions.moveTo }));
     const lifted = useStore(drag);
     const data = useMemo(() => withItemAt(items, lifted.item?.id, lifted.index), [items, lifted]);
@@ -92,7 +92,7 @@ export default function TodoRows({ listId, at, adding, secret }) {
     );
 
     return (
-        <View ref={frame} collapsable={false} onLayout={handleLayout} style={styles.fill}>
+        <View ref={frame} collapsable={false} tabIndex={-1} onLayout={handleLayout} style={styles.frame}>
             <LegendList
                 ref={list}
                 data={data}
@@ -107,7 +107,7 @@ export default function TodoRows({ listId, at, adding, secret }) {
                 ListEmptyComponent={
                     <EmptyState {...(all.some((item) => item.done) ? ALL_DONE : NOTHING_YET)} />
                 }
-                {...(!inBrowser && { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' })}
+                {...LIST_KEYBOARD_PROPS}
                 style={styles.fill}
             />
             {lifted.item && <LiftedCard item={lifted.item} box={lifted.box} top={drag.top} />}
@@ -115,4 +115,7 @@ export default function TodoRows({ listId, at, adding, secret }) {
     );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    frame: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -3,11 +3,15 @@ import { useVault } from '../../components/app_context.js';
 import { useDialogs } from '../../components/use_dialogs.js';
 import { useKeys } from '../../components/use_keys.js';
 import { useStable } from '../../components/use_stable.js';
+import { useHideDone } from './use_hide_done.js';
+import { createRowKeyHandler, useRowFocus } from './use_row_focus.js';
 
-// What a row can do. `items` are the rows on show, which leaves out hidden ones; `reveal(id)` scrolls to one.
-export function useRowActions(items, reveal) {
+// What a row can do. `items` excludes hidden rows; `views.reveal(id)` scrolls to one.
+export function useRowActions(listId, items, views) {
     const vault = useVault();
     const dialogs = useDialogs();
+    const [isDoneHidden] = useHideDone(listId);
+    const { moveFocusFrom } = useRowFocus(items, views);
     const indexOf = (id) => items.findIndex((item) => item.id === id);
 
     async function moveTo(id, index) {
@@ -18,12 +22,27 @@ export function useRowActions(items, reveal) {
 
     async function moveAndFollow(id, index) {
         await moveTo(id, index);
-        reveal(id);
+        views.reveal(id);
     }
 
     // The toast names no text, since it may outlast a lock.
-    const remove = (id) =>
-        dialogs.attempt(async () => dialogs.toast('To-do deleted', { undo: await vault.remove([id]) }));
+    function removeItem(id) {
+        moveFocusFrom(id);
+        return dialogs.attempt(async () =>
+            dialogs.toast('To-do deleted', { undo: await vault.remove([id]) }),
+        );
+    }
+
+    function toggleItem({ id, done }) {
+        if (isDoneHidden && !done) moveFocusFrom(id);
+        return dialogs.attempt(() => vault.setDone([id], !done));
+    }
+
+    async function insertItemsAfter(id, texts) {
+        const nextItem = items[indexOf(id) + 1];
+        const newIds = await vault.addItems(listId, texts);
+        if (nextItem) for (const newId of newIds) await vault.moveItem(newId, nextItem.id);
+    }
 
     function openMenu(id, anchor) {
         const [index, last] = [indexOf(id), items.length - 1];
@@ -47,26 +66,23 @@ export function useRowActions(items, reveal) {
                 icon: 'trash-can-outline',
                 danger: true,
                 divided: true,
-                onPress: () => remove(id),
+                onPress: () => removeItem(id),
             },
         ];
         dialogs.menu({ label: 'To-do', items: choices, anchor });
     }
 
-    const onFocusedRow = (work) => (event) => {
-        const id = event?.target.closest('[data-todo]')?.dataset.todo;
-        return id ? work(id) : false;
-    };
     useKeys({
-        raiseItem: onFocusedRow((id) => moveAndFollow(id, indexOf(id) - 1)),
-        lowerItem: onFocusedRow((id) => moveAndFollow(id, indexOf(id) + 1)),
-        remove: onFocusedRow(remove),
+        raiseItem: createRowKeyHandler((id) => moveAndFollow(id, indexOf(id) - 1)),
+        lowerItem: createRowKeyHandler((id) => moveAndFollow(id, indexOf(id) + 1)),
+        remove: createRowKeyHandler(removeItem),
     });
 
     return useStable({
         moveTo,
-        remove,
+        removeItem,
         openMenu,
-        toggle: ({ id, done }) => dialogs.attempt(() => vault.setDone([id], !done)),
+        toggleItem,
+        insertItemsAfter,
     });
 }
