@@ -5,18 +5,34 @@ import { useStyles } from '../../theme/use_styles.js';
 import { useTheme } from '../../theme/use_theme.js';
 
 // A bare field that wraps and grows with its text. With `onReturn`, Return calls that and adds no line.
+// `onExitUp` and `onExitDown` are called when an arrow key would move the caret past the text's start or end.
 // A `secret` field keeps its words from spell checkers and from the keyboard's dictionary.
-export default function GrowingInput({ label, onFocus, onReturn, secret, style, ...rest }) {
+export default function GrowingInput({
+    label,
+    onFocus,
+    onReturn,
+    onExitUp,
+    onExitDown,
+    secret,
+    style,
+    ...rest
+}) {
     const { colors, dark } = useTheme();
     const styles = useStyles(makeStyles);
     const hasFocused = useRef(!rest.autoFocus);
 
     function handleKeyPress(event) {
-        const { key, isComposing, keyCode } = event.nativeEvent;
+        const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
+        const { selectionStart, selectionEnd, value } = event.target;
+        const handler = {
+            Enter: onReturn,
+            ArrowUp: !shiftKey && selectionEnd === 0 && onExitUp,
+            ArrowDown: !shiftKey && selectionStart === value.length && onExitDown,
+        }[key];
         // Safari marks the Return that ends a composition only by this code.
-        if (key !== 'Enter' || isComposing || keyCode === 229) return;
+        if (!handler || isComposing || keyCode === 229) return;
         event.preventDefault();
-        onReturn();
+        handler();
     }
 
     // A browser starts a field that focuses itself at the beginning of its text; phones start at the end.
@@ -27,9 +43,9 @@ export default function GrowingInput({ label, onFocus, onReturn, secret, style, 
         onFocus?.();
     }
 
-    const returnProps = inBrowser
+    const keyProps = inBrowser
         ? { onKeyPress: handleKeyPress }
-        : { submitBehavior: 'submit', onSubmitEditing: () => onReturn() };
+        : onReturn && { submitBehavior: 'submit', onSubmitEditing: () => onReturn() };
     return (
         <TextInput
             multiline
@@ -47,7 +63,7 @@ export default function GrowingInput({ label, onFocus, onReturn, secret, style, 
             keyboardAppearance={dark ? 'dark' : 'light'}
             onFocus={handleFocus}
             style={[styles.input, style]}
-            {...(onReturn && returnProps)}
+            {...keyProps}
             {...rest}
         />
     );

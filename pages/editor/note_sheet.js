@@ -1,5 +1,6 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from '../../components/app_context.js';
 import { inBrowser } from '../../components/browser.js';
 import { useStyles } from '../../theme/use_styles.js';
 import { PADDED_COLUMN } from './column.js';
@@ -20,7 +21,7 @@ export default function NoteSheet({ writing, marks, secret, children }) {
     const titleInput = useRef(null);
     const bodyInput = useRef(null);
     const hasScrolled = useRef(false);
-    const [textBeforeCaret, setTextBeforeCaret] = useState(null);
+    const scrollIndex = useStore(writing, (state) => state.scrollIndex);
 
     const scrollTo = useCallback((y) => {
         hasScrolled.current = true;
@@ -48,14 +49,16 @@ export default function NoteSheet({ writing, marks, secret, children }) {
 
     // Neither phone scrolls to a caret that the keyboard has just covered until the first keystroke.
     const handleLayout = useKeyboardResize(() => {
-        if (!bodyInput.current.isFocused()) return;
-        setTextBeforeCaret(writing.getState().body.slice(0, writing.getCaret()?.end));
+        if (bodyInput.current.isFocused()) writing.setScrollIndex(writing.getBodyCaretIndex());
     });
 
     function scrollToCaret(windowY) {
         scrollIntoView(windowY);
-        setTextBeforeCaret(null);
+        writing.setScrollIndex(null);
     }
+
+    const focusBody = () => writing.place('body', { start: 0 });
+    const focusTitle = () => writing.place('title', { start: writing.getState().title.length });
 
     return (
         <View ref={frame} collapsable={false} onLayout={handleLayout} style={styles.frame}>
@@ -78,15 +81,19 @@ export default function NoteSheet({ writing, marks, secret, children }) {
                         placeholder="Title"
                         enterKeyHint="next"
                         secret={secret}
-                        onReturn={() => writing.place('body', { start: 0 })}
+                        onReturn={focusBody}
+                        onExitDown={focusBody}
                         style={styles.title}
                     />
                     <StatusLine writing={writing} />
                     {children}
                     <View style={styles.grow}>
                         {marks && <Marks {...marks} onReveal={scrollIntoView} />}
-                        {textBeforeCaret !== null && (
-                            <Ruler text={textBeforeCaret} onMeasure={scrollToCaret} />
+                        {scrollIndex !== null && (
+                            <Ruler
+                                text={writing.getState().body.slice(0, scrollIndex)}
+                                onMeasure={scrollToCaret}
+                            />
                         )}
                         <NoteField
                             writing={writing}
@@ -95,6 +102,7 @@ export default function NoteSheet({ writing, marks, secret, children }) {
                             label="Note text"
                             placeholder="Start writing"
                             secret={secret}
+                            onExitUp={focusTitle}
                             style={styles.body}
                         />
                     </View>

@@ -11,10 +11,18 @@ const bookmarks = new Map();
 
 // What the editor adds to a draft: undo, the caret, the word count, and text offered by a link.
 //   placement    a new object whenever a field has to move its caret
+//   scrollIndex  an index in the body that has yet to be scrolled into view, or null
 //   settledBody  the body as of the last pause in typing; whatever reads the whole text waits for it
 //   isOffered    the text came from outside, and stays out of the draft until the user edits or saves it
 export function createWriting(vault, { id, folderId, isNew, prefill }) {
-    const store = createStore({ id, status: 'loading', title: '', body: '', placement: null });
+    const store = createStore({
+        id,
+        status: 'loading',
+        title: '',
+        body: '',
+        placement: null,
+        scrollIndex: null,
+    });
     let bookmark = { caret: null, scrollY: 0, wasInterrupted: false };
     let offered =
         prefill?.title || prefill?.body ? { title: prefill.title ?? '', body: prefill.body ?? '' } : null;
@@ -79,11 +87,12 @@ export function createWriting(vault, { id, folderId, isNew, prefill }) {
         store.set({ placement: { ...bookmark.caret, focus } });
     }
 
-    function travel(direction) {
+    function applyHistoryStep(direction) {
         const step = history[direction](store.getState());
         if (!step) return;
         write({ [step.field]: step.text });
         place(step.field, { start: step.caret });
+        if (step.field === 'body') store.set({ scrollIndex: step.caret });
     }
 
     return {
@@ -118,11 +127,12 @@ export function createWriting(vault, { id, folderId, isNew, prefill }) {
             return draft.ensureStored();
         },
         flush: () => draft.flush(),
-        undo: () => travel('undo'),
-        redo: () => travel('redo'),
+        undo: () => applyHistoryStep('undo'),
+        redo: () => applyHistoryStep('redo'),
         place,
         noteCaret: (field, selection) => void (bookmark.caret = { field, ...selection }),
-        getCaret: () => bookmark.caret,
+        getBodyCaretIndex: () => (bookmark.caret?.field === 'body' ? bookmark.caret.start : 0),
+        setScrollIndex: (scrollIndex) => store.set({ scrollIndex }),
         noteScroll: (scrollY) => void (bookmark.scrollY = scrollY),
         scrollY: () => bookmark.scrollY,
     };

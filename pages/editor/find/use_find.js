@@ -15,6 +15,15 @@ function useSearchMarks(writing, at) {
     return useStore(writing, (state) => (found && state.body === found.text ? found : null));
 }
 
+// Counts `steps` from the first match at or after the caret, wrapping around both ends.
+function getMatchIndex(matches, { caretIndex, steps }) {
+    const firstIndex = Math.max(
+        0,
+        matches.findIndex(({ start }) => start >= caretIndex),
+    );
+    return (firstIndex + (steps % matches.length) + matches.length) % matches.length;
+}
+
 // Finding within a note. `marks` is what to highlight; its `request` changes when the user asks to be taken there.
 export function useFind(writing, at) {
     const [typed, setTyped] = useState(null);
@@ -26,12 +35,12 @@ export function useFind(writing, at) {
     const isSettled = useStore(writing, (state) => !query || state.body === state.settledBody);
     const matches = useMemo(() => (query ? findAll(text, query) : NO_MATCHES), [text, query]);
     const count = matches.length;
-    const current = count > 0 ? ((request.steps % count) + count) % count : -1;
+    const current = count > 0 ? getMatchIndex(matches, request) : -1;
     const findMarks = count > 0 ? { text, matches, current, request, isStale: !isSettled } : null;
 
     function open() {
         setPassedMatch(at);
-        setTyped({ query: '', steps: 0 });
+        setTyped({ query: '', steps: 0, caretIndex: writing.getBodyCaretIndex() });
     }
     useKeys({ findInNote: !typed && open });
 
@@ -42,7 +51,7 @@ export function useFind(writing, at) {
         current,
         marks: typed ? findMarks : searchMarks,
         open,
-        setQuery: (next) => setTyped({ query: next, steps: 0 }),
+        setQuery: (next) => setTyped((last) => ({ ...last, query: next, steps: 0 })),
         step: (by) => setTyped((last) => ({ ...last, steps: last.steps + by })),
         close() {
             setTyped(null);
