@@ -40,6 +40,7 @@ const HTML_CASES = [
     ['separates table cells', '<table><tr><td><p>a</p><td><td>c</tr><tr><th>d</table>', 'a | | c\nd'],
     ['preserves code indentation', '<pre>if x:\n    y</pre>', 'if x:\n    y'],
     ['prefixes quotations', '<blockquote>Said<br>twice</blockquote>', '> Said\n> twice'],
+    ['limits indentation', `${'<blockquote>'.repeat(100)}Deep`, `${'> '.repeat(20)}Deep`],
     ['drops scripts and styles', '<style>p {}</style><script>run()</script>Text', 'Text'],
     ['decodes entities', '&lt;b&gt;&nbsp;&#x1F600;', '<b> 😀'],
 ];

@@ -12,6 +12,10 @@ const BLOCK_TAGS = createTagSet(
 );
 // The parser's running time is quadratic in the nesting depth.
 const MAX_DEPTH = 5000;
+// Without this limit, the output could grow as depth times line count.
+const MAX_INDENT_LENGTH = 40;
+// Without this limit, each unclosed link would rescan the whole output for its URL.
+const MAX_LINK_SEARCH_FRAGMENTS = 20;
 
 // Returns the marker of the next <li> in `list`: a checkbox, a number or a bullet.
 function getNextMarker(list, attributes) {
@@ -36,7 +40,7 @@ export function convertHtmlToText(html, replaceElement = () => null) {
     // One frame per open element. A frame inherits its parent's properties.
     const stack = [{ indent: '', list: {}, row: { cellCount: 0 } }];
     const getFrame = () => stack[stack.length - 1];
-    const writeText = (text) => writer.writeText(text, getFrame().indent);
+    const writeText = (text) => writer.writeText(text, getFrame().indent.slice(0, MAX_INDENT_LENGTH));
 
     function writeLines(text) {
         text.split(/\r\n?|\n/).forEach((line, index) => {
@@ -77,7 +81,8 @@ export function convertHtmlToText(html, replaceElement = () => null) {
     function writeLinkUrl({ url, startPosition }) {
         if (/^(#|javascript:|data:|$)/i.test(url)) return;
         const bareUrl = url.replace(/^(https?:\/\/|mailto:|tel:)/i, '').replace(/\/$/, '');
-        if (writer.getText(startPosition).includes(bareUrl)) return;
+        const searchStart = Math.max(startPosition, writer.getPosition() - MAX_LINK_SEARCH_FRAGMENTS);
+        if (writer.getText(searchStart).includes(bareUrl)) return;
         writer.writeSpace();
         writeText(`(${url})`);
     }
