@@ -86,3 +86,12 @@ test('a raw export directory with CRLF line endings is imported', async () => {
     const note = await importSingleNote(prefixPaths('raw', { [path]: text.replaceAll('\n', '\r\n') }));
     assert.deepEqual([note.path, note.body], ['Trip', 'One\nTwo']);
 });
+
+test('a text attachment is not imported as a note', async () => {
+    const { paths } = await importJex(
+        buildJoplinFile(1, 'note', `Trip\n\n[log](:/${toJoplinId(2)})`),
+        buildJoplinFile(2, 'resource', 'log.txt', { mime: 'text/plain' }),
+        { [`resources/${toJoplinId(2)}.txt`]: 'Attached text' },
+    );
+    assert.deepEqual(paths, ['Trip']);
+});

@@ -110,3 +110,15 @@ test('a file of only checkboxes becomes a to-do list', async () => {
     const { items } = await importMarkdown('- [x] Milk\n\n* [ ] Eggs\n- [ ] \n');
     assert.deepEqual(items.flat(), ['Milk', true, 'Eggs', false]);
 });
+
+test('a zip in a subdirectory is treated as an attachment', async () => {
+    const files = { 'A.md': '[code](Files/code.zip)', 'Files/code.zip': buildZip({ 'README.md': 'x' }) };
+    const { paths } = await importFiles(prefixPaths('Vault', files));
+    assert.deepEqual(paths, ['Vault', 'Vault/A']);
+});
+
+test('a note that contains JSON resembling an export stays text', async () => {
+    for (const text of ['{"textContent": "a", "id": 1}', '{"items": [{"content_type": "image/png"}]}']) {
+        assert.equal((await importMarkdown(text)).body, text);
+    }
+});

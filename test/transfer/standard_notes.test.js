@@ -86,3 +86,9 @@ test('a backup is recognized in a .txt file with any name', async () => {
     const { paths } = await importFiles({ 'renamed.TXT': buildFiles({})[STANDARD_NOTES_FILE_NAME] });
     assert.deepEqual(paths, ['A']);
 });
+
+test('an invalid Lexical body is kept verbatim with a warning', async () => {
+    const { notes, report } = await importFiles(buildFiles({ noteType: 'super', text: '{"root":' }));
+    assert.equal(notes[0].body, '{"root":');
+    assert.match(report.details[0].warnings[0], /could not be read/);
+});

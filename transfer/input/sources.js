@@ -13,6 +13,9 @@ const HIDDEN_PATH = /(^|\/)(\.[^./]|__MACOSX(\/|$)|(Thumbs\.db|desktop\.ini)$)/i
 // The first segment is the file or directory that the user picked, which is never treated as hidden.
 const isHiddenInPickedDirectory = (path) => HIDDEN_PATH.test(path.split('/').slice(1).join('/'));
 
+// An archive in a subdirectory is a note's attachment, not an export.
+const isInSubdirectory = (path) => path.split('/').length > 2;
+
 // A source is a set of files that may refer to one another. Directories that wrap all of them are stripped.
 function createSource(entries, { name, isPickedDirectory = false, isSequential = false }) {
     const parentPaths = new Set(entries.map(({ path }) => getParentDirectory(path)));
@@ -82,7 +85,8 @@ export async function openSources(pickedFiles, checkpoint) {
             if (file.size === 0 && !isPickedDirectory && type !== 'text') {
                 throw new Refusal('empty', 'It is empty. Export it again.');
             }
-            if (isArchiveType(type)) addSource(await openArchive(file, type, checkpoint));
+            const isExportArchive = isArchiveType(type) && !isInSubdirectory(file.path);
+            if (isExportArchive) addSource(await openArchive(file, type, checkpoint));
             else plainFiles.push({ ...file, type });
         } catch (error) {
             errors.push(createParseError(file.path, error));

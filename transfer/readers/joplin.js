@@ -17,7 +17,7 @@ import {
 const RECORD_TYPES = { note: '1', folder: '2', resource: '4', noteTag: '6' };
 const HTML_MARKUP = '2';
 const RECORD_PATH = /(^|\/)[0-9a-f]{32}\.md$/i;
-const RESOURCE_PATH = /(^|\/)resources\/[^/]+$/;
+const RESOURCE_PATH = /(^|\/)resources\/[0-9a-f]{32}(\.[^/]*)?$/i;
 const INTERNAL_LINK = /:\/([0-9a-f]{32})\b/g;
 
 // A record is a title, a body and `key: value` lines, separated by blank lines. Title and body are optional.
@@ -147,6 +147,10 @@ export async function* readJoplin({ source, consumedFiles, checkpoint, codec }) 
 
     const listRecords = (type) => [...recordsById.values()].filter(({ fields }) => fields.type_ === type);
     const resourceFiles = source.files.filter(({ path }) => RESOURCE_PATH.test(path));
+    // Otherwise a text attachment would also be imported as a Markdown note.
+    for (const file of resourceFiles) {
+        if (recordsById.has(getStem(file.path))) consumedFiles.add(file);
+    }
     const index = {
         recordsById,
         tagIdsByNoteId,

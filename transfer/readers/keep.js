@@ -5,10 +5,10 @@ import { coerceArray, coerceString } from '../text/json.js';
 import { joinParagraphs } from '../text/lines.js';
 import { createParsedNote } from './parse_results.js';
 
+const NOTE_KEYS = ['userEditedTimestampUsec', 'textContent', 'listContent'];
 const FALLBACK_EXTENSIONS = ['jpg', 'jpeg', 'png', '3gp'];
 
-export const isKeepNote = (json) =>
-    'userEditedTimestampUsec' in json || 'textContent' in json || 'listContent' in json;
+export const isKeepNote = (json, file) => file.type === 'json' && NOTE_KEYS.some((key) => key in json);
 
 const convertMicroseconds = (time) => Math.floor(Number(coerceString(time)) / 1000) || undefined;
 

@@ -32,7 +32,7 @@ async function* readTextFile(file, context, markdownReader) {
         if (!json && isJsonObjectExpected(file, text)) {
             throw new Refusal('corrupt', 'It is cut off, or is not valid JSON. Export it again.');
         }
-        const jsonReader = json && JSON_READERS.find(({ isMatch }) => isMatch(json));
+        const jsonReader = json && JSON_READERS.find(({ isMatch }) => isMatch(json, file));
         if (jsonReader) yield* jsonReader.read(json, file, context);
         else if (json && isManifest(json, file)) markdownReader.readManifest(json, file);
         // Unrecognized JSON stays unconsumed, so that it is reported as skipped.

@@ -10,8 +10,10 @@ import { extractDataUrl } from './attachments.js';
 import { createParsedNote, tryParse } from './parse_results.js';
 
 const HTML_EDITOR = /plus-editor|bold-editor|rich-text/;
+const UNPARSED_WARNING = 'Its formatting could not be read, so its text is kept as exported.';
 
-export const isStandardNotesExport = (json) => coerceArray(json.items).some((item) => item?.content_type);
+export const isStandardNotesExport = (json) =>
+    coerceArray(json.items).some((item) => item?.uuid && item.content_type);
 
 const isEncrypted = (item) => typeof item.content === 'string';
 const getReferences = (item) => coerceArray(item.content.references).filter(Boolean);
@@ -89,7 +91,8 @@ function convertBody(note, index, codec) {
     for (const id of fileIds) {
         attachments.push({ name: coerceString(index.getItem(id)?.content.name) || 'Attached file' });
     }
-    return { body, attachments };
+    const isUnparsed = note.content.noteType === 'super' && text !== '' && !json?.root?.children;
+    return { body, attachments, warnings: isUnparsed ? [UNPARSED_WARNING] : [] };
 }
 
 function parseNote(note, index, { archiveFolder, codec }) {
