@@ -6,6 +6,10 @@ import Text from '../../components/text.js';
 
 const INITIAL_ROW_COUNT = 20;
 const PAGE_SIZE = 100;
+// Keeps a line in reading order when it starts with a right-to-left file name.
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+const joinLines = (lines) => lines.map((line) => LEFT_TO_RIGHT_MARK + line).join('\n');
 
 // A paginated card, because `items` may number thousands. `describeItem(item)` returns {name, lines}.
 export default function DetailList({ title, items, describeItem, children }) {
@@ -18,7 +22,7 @@ export default function DetailList({ title, items, describeItem, children }) {
             {rows.map(({ name, lines = [] }, index) => (
                 <View key={index} accessible style={styles.row}>
                     <Text numberOfLines={2}>{name}</Text>
-                    {lines.length > 0 && <Text kind="detail">{lines.join('\n')}</Text>}
+                    {lines.length > 0 && <Text kind="detail">{joinLines(lines)}</Text>}
                 </View>
             ))}
             {items.length > rowCount && (
