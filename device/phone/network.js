@@ -3,21 +3,26 @@ import { createListeners } from '../../vault/listeners.js';
 
 export function createNetwork() {
     const { subscribe, notify } = createListeners();
-    let isOnline = true;
-    let hasHeard = false;
+    let currentState = null;
 
-    // `isInternetReachable` doesn't count: the server may be on the home network.
-    function take({ isConnected }) {
-        hasHeard = true;
-        isOnline = isConnected !== false;
-        notify(isOnline);
+    // `isInternetReachable` is ignored, because the server may be on the local network.
+    const isOnline = () => currentState?.isConnected !== false;
+
+    // Android also emits an event for each change of signal strength, which must not restart sync.
+    function updateState(state) {
+        const hasChanged =
+            state.isConnected !== currentState?.isConnected || state.type !== currentState?.type;
+        currentState = state;
+        if (hasChanged) notify(isOnline());
     }
 
-    addNetworkStateListener(take);
+    addNetworkStateListener(updateState);
     getNetworkStateAsync().then(
-        (state) => hasHeard || take(state),
-        // With no answer the app stays "online", and sync finds out by trying.
+        (initialState) => {
+            if (!currentState) updateState(initialState);
+        },
+        // Without an initial state the device counts as online, and a failed request shows otherwise.
         () => {},
     );
-    return { isOnline: () => isOnline, subscribe };
+    return { isOnline, subscribe };
 }

@@ -43,21 +43,41 @@ test('a write that fails halfway keeps the old photo, and its remains are cleare
     expect(new Directory(Paths.document, 'photos').list()).toHaveLength(1);
 });
 
-test('a late first answer about the network does not undo a newer change', async () => {
-    const firstAnswer = Promise.resolve({ isConnected: false });
-    getNetworkStateAsync.mockReturnValue(firstAnswer);
+const WIFI = { type: 'WIFI', isConnected: true };
+const DISCONNECTED = { type: 'NONE', isConnected: false };
+
+function startNetwork(initialState) {
+    const initialization = Promise.resolve(initialState);
+    getNetworkStateAsync.mockReturnValue(initialization);
     const network = createNetwork();
-    const [report] = addNetworkStateListener.mock.lastCall;
+    const [emitState] = addNetworkStateListener.mock.lastCall;
+    return { network, emitState, initialization };
+}
+
+test('a late initial network state does not overwrite a newer event', async () => {
+    const { network, emitState, initialization } = startNetwork(DISCONNECTED);
+    emitState(WIFI);
+    await initialization;
+    expect(network.isOnline()).toBe(true);
+});
+
+test('a network without internet access counts as online', async () => {
+    const { network, initialization } = startNetwork({ ...WIFI, isInternetReachable: false });
+    await initialization;
+    expect(network.isOnline()).toBe(true);
+});
+
+test('network listeners are notified only when connectivity or the network type changes', async () => {
+    const { network, emitState, initialization } = startNetwork(WIFI);
+    await initialization;
     const listener = jest.fn();
     network.subscribe(listener);
 
-    report({ isConnected: true, isInternetReachable: false });
-    await firstAnswer;
-    expect(network.isOnline()).toBe(true);
+    emitState({ ...WIFI });
+    emitState({ type: 'CELLULAR', isConnected: true });
+    emitState(DISCONNECTED);
 
-    report({ isConnected: false });
-    expect(network.isOnline()).toBe(false);
-    expect(listener).toHaveBeenLastCalledWith(false);
+    expect(listener.mock.calls).toEqual([[true], [false]]);
 });
 
 test('an app state that is neither in use nor away counts as inactive', () => {
