@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Dialog from '../../components/dialog.js';
-import { keyCaps, KEYS } from '../../components/key_table.js';
+import KeyCaps from '../../components/key_caps.js';
+import { KEYS } from '../../components/key_table.js';
 import Text from '../../components/text.js';
 import { useKeys } from '../../components/use_keys.js';
 import { useLayout } from '../../components/use_layout.js';
-import { useStyles } from '../../theme/use_styles.js';
 
 const GROUPS = [...new Set(Object.values(KEYS).map(({ group }) => group))];
 const namesIn = (group) => Object.keys(KEYS).filter((name) => KEYS[name].group === group);
@@ -22,28 +22,23 @@ function dealGroups(columnCount) {
 }
 
 export default function KeySheet({ onClose }) {
-    const styles = useStyles(makeStyles);
     const { panes } = useLayout();
     useKeys({ shortcuts: () => onClose() });
 
-    const keyRow = (name) => (
+    const renderShortcut = (name) => (
         <View key={name} role="listitem" style={styles.row}>
             <Text kind="small" style={styles.fill}>
                 {KEYS[name].label}
             </Text>
-            {keyCaps(name).map((cap) => (
-                <Text key={cap} kind="detail" tone="text" style={styles.cap}>
-                    {cap}
-                </Text>
-            ))}
+            <KeyCaps name={name} />
         </View>
     );
-    const section = (group) => (
+    const renderGroup = (group) => (
         <View key={group}>
             <Text bold tone="accent" role="heading" aria-level={3} style={styles.heading}>
                 {group}
             </Text>
-            <View role="list">{namesIn(group).map(keyRow)}</View>
+            <View role="list">{namesIn(group).map(renderShortcut)}</View>
         </View>
     );
 
@@ -58,7 +53,7 @@ export default function KeySheet({ onClose }) {
             <ScrollView tabIndex={0} contentContainerStyle={styles.columns}>
                 {dealGroups(Math.min(panes, 2)).map((groups) => (
                     <View key={groups[0]} style={styles.fill}>
-                        {groups.map(section)}
+                        {groups.map(renderGroup)}
                     </View>
                 ))}
             </ScrollView>
@@ -66,19 +61,10 @@ export default function KeySheet({ onClose }) {
     );
 }
 
-const makeStyles = (theme) =>
-    StyleSheet.create({
-        dialog: { maxWidth: 780 },
-        columns: { flexDirection: 'row', gap: 40 },
-        fill: { flex: 1 },
-        heading: { marginTop: 10, marginBottom: 4 },
-        row: { paddingVertical: 3, flexDirection: 'row', alignItems: 'center', gap: 4 },
-        cap: {
-            minWidth: 24,
-            paddingHorizontal: 7,
-            paddingVertical: 3,
-            borderRadius: 6,
-            textAlign: 'center',
-            backgroundColor: theme.colors.selected,
-        },
-    });
+const styles = StyleSheet.create({
+    dialog: { maxWidth: 780 },
+    columns: { flexDirection: 'row', gap: 40 },
+    fill: { flex: 1 },
+    heading: { marginTop: 10, marginBottom: 4 },
+    row: { paddingVertical: 3, flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

@@ -5,6 +5,7 @@ import { useVault } from '../../components/app_context.js';
 import { inBrowser } from '../../components/browser.js';
 import { countOf } from '../../components/count_of.js';
 import { focusedRow, focusRow } from '../../components/focus_row.js';
+import { LIST_KEYBOARD_PROPS } from '../../components/list_keyboard_props.js';
 import Text from '../../components/text.js';
 import { useDialogs } from '../../components/use_dialogs.js';
 import { useGo, usePlace } from '../../components/use_go.js';
@@ -23,8 +24,6 @@ function describeCount({ results, more, done }) {
         ? `More than ${results.length} results. Add a word to narrow them.`
         : countOf(results.length, 'result');
 }
-
-const UNDER_KEYBOARD = { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' };
 
 const keyOf = ({ id }) => id;
 
@@ -108,7 +107,7 @@ export default function Search() {
                     renderItem={renderItem}
                     estimatedItemSize={110}
                     drawDistance={120}
-                    {...(!inBrowser && UNDER_KEYBOARD)}
+                    {...LIST_KEYBOARD_PROPS}
                     style={styles.fill}
                 />
             )}
