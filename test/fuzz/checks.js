@@ -50,13 +50,21 @@ async function readLibrary(device, passcodeIds) {
     };
 }
 
+// Sync never uploads a photo record without its bytes, so a record whose bytes were destroyed on every device
+// and on the server stays local.
+function getSyncableRecords(device, devices) {
+    const hasBytes = (id) => devices.some(({ disk, keys }) => disk.blobs.has(`${keys.id}_${id}`));
+    const isSyncable = ([id, record]) => record.type !== 'photo' || record.purged || hasBytes(id);
+    return new Map([...device.records()].filter(isSyncable));
+}
+
 export async function checkOutcome({ devices, model, passcodeIds }) {
     const [first, ...others] = devices;
     const library = await readLibrary(first, passcodeIds);
     for (const other of others) {
         assert.deepEqual(
-            other.records(),
-            first.records(),
+            getSyncableRecords(other, devices),
+            getSyncableRecords(first, devices),
             `${other.name} holds other records than ${first.name}`,
         );
         assert.deepEqual(await readLibrary(other, passcodeIds), library);
