@@ -1,4 +1,5 @@
-import { folderAbove, HOME, openPage, TABS } from './go.js';
+import { getParentFolderId } from '../components/folders/parent_folder.js';
+import { HOME, openPage, TABS } from './go.js';
 
 const ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
@@ -28,7 +29,7 @@ export function placeAt(address, routes, vault) {
     for (const { name, path } of routes) {
         const params = paramsIn(address, path);
         if (!params) continue;
-        const beneath = params.id ? { folderId: folderAbove(vault, params.id) } : { tab: 'Settings' };
+        const beneath = params.id ? { folderId: getParentFolderId(vault, params.id) } : { tab: 'Settings' };
         return { ...HOME, ...beneath, open: [openPage(name, params)] };
     }
     const tab = TABS.find((name) => paramsIn(address, name.toLowerCase())) ?? HOME.tab;

@@ -1,3 +1,5 @@
+import { getParentFolderId } from '../components/folders/parent_folder.js';
+
 export const TABS = ['Library', 'Favorites', 'Search', 'Settings'];
 
 // A place is a tab, the Library's folder, and the pages open over that tab, the top one last.
@@ -5,14 +7,11 @@ export const HOME = { tab: 'Library', folderId: null, open: [], itemId: null };
 
 const isItem = ({ name }) => name === 'Note' || name === 'List';
 
-// The nearest folder above an item that may be named: nothing beneath a locked folder is.
-export const folderAbove = (vault, id) => (vault.entry(id) ? (vault.path(id).at(-1)?.id ?? null) : null);
-
 // Where Back leads: off the top page, then up the folders or over to the Library. Null at the root.
 function placeBehind(place, vault) {
     if (place.open.length > 0) return { ...place, open: place.open.slice(0, -1) };
     if (place.tab !== 'Library') return { ...place, tab: 'Library' };
-    return place.folderId ? { ...place, folderId: folderAbove(vault, place.folderId) } : null;
+    return place.folderId ? { ...place, folderId: getParentFolderId(vault, place.folderId) } : null;
 }
 
 let pagesOpened = 0;
@@ -45,7 +44,7 @@ export function createGo({ store, vault, countPanes }) {
             : openPage(type === 'list' ? 'List' : 'Note', { id, at });
         const staysInTab = tab === 'Favorites' || tab === 'Search';
         return to(
-            { open: [page], ...(!staysInTab && { tab: 'Library', folderId: folderAbove(vault, id) }) },
+            { open: [page], ...(!staysInTab && { tab: 'Library', folderId: getParentFolderId(vault, id) }) },
             { replace },
         );
     }
@@ -57,7 +56,7 @@ export function createGo({ store, vault, countPanes }) {
         folder,
         item,
         tab: (tab) => to({ tab, open: [] }),
-        up: () => folder(folderAbove(vault, store.getState().folderId), { isBack: true }),
+        up: () => folder(getParentFolderId(vault, store.getState().folderId), { isBack: true }),
 
         newNote(folderId = null, { prefill } = {}) {
             const page = openPage('Note', { id: vault.newId(), folderId, isNew: true, prefill });

@@ -1,11 +1,12 @@
-import { folderAbove, TABS } from './go.js';
+import { getParentFolderId } from '../components/folders/parent_folder.js';
+import { TABS } from './go.js';
 
 const listRoute = (folderId = null) => ({ key: `list-${folderId}`, name: 'Browse', params: { folderId } });
 
 // Only a folder and the one above it are on the stack, whatever the depth: enough to slide in and swipe back.
 function listRoutes(tab, { folderId }, vault) {
     if (tab !== 'Library') return [{ key: `list-${tab}`, name: 'Browse' }];
-    return folderId ? [listRoute(folderAbove(vault, folderId)), listRoute(folderId)] : [listRoute()];
+    return folderId ? [listRoute(getParentFolderId(vault, folderId)), listRoute(folderId)] : [listRoute()];
 }
 
 // React Navigation's state for a place: four tabs, each with a stack.

@@ -2,25 +2,26 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSession, useVaultValue } from '../../components/app_context.js';
 import { treeRows } from './tree_rows.js';
 
-const MOST_REMEMBERED = 500;
+const MAX_PERSISTED_COUNT = 500;
 
-// The rows of the folder tree. The way down to `folderId` opens by itself.
+// The rows of the folder tree. The ancestors of `folderId` are expanded automatically.
 export function useTree(folderId) {
     const { settings } = useSession();
     const [expanded, setExpanded] = useState(() => settings.get().expandedFolders ?? []);
     const [revealed, setRevealed] = useState(null);
-    const way = useVaultValue((vault) =>
+    const ancestors = useVaultValue((vault) =>
         folderId && folderId !== revealed && vault.entry(folderId) ? vault.path(folderId) : null,
     );
-    if (way) {
+    if (ancestors) {
         setRevealed(folderId);
-        setExpanded([...new Set([...expanded, ...way.map(({ id }) => id)])]);
+        const withAncestors = new Set([...expanded, ...ancestors.map(({ id }) => id)]);
+        if (withAncestors.size > expanded.length) setExpanded([...withAncestors]);
     }
 
     useEffect(() => {
-        const kept = expanded.slice(-MOST_REMEMBERED);
-        if (String(kept) !== String(settings.get().expandedFolders ?? []))
-            settings.set({ expandedFolders: kept });
+        const persistedIds = expanded.slice(-MAX_PERSISTED_COUNT);
+        if (String(persistedIds) !== String(settings.get().expandedFolders ?? []))
+            settings.set({ expandedFolders: persistedIds });
     }, [settings, expanded]);
 
     const subfolders = useVaultValue((vault) => [null, ...expanded].map((id) => vault.subfolders(id)));
