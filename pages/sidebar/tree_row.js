@@ -1,9 +1,13 @@
+import { useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useVaultValue } from '../../components/app_context.js';
 import { inBrowser } from '../../components/browser.js';
 import Icon from '../../components/icon.js';
+import { useDropTarget } from '../../components/use_drop_target.js';
 import { usePlace } from '../../components/use_go.js';
 import SidebarRow from './sidebar_row.js';
+
+const DRAG_EXPAND_DELAY_MS = 700;
 
 // Steps get smaller further in, and then stop, so that a name always has room.
 const indentOf = (depth) => Math.min(depth, 3) * 18 + Math.max(0, Math.min(depth, 8) - 3) * 6;
@@ -12,6 +16,14 @@ export default function TreeRow({ id, depth, expanded, isTabStop, handlers }) {
     const folder = useVaultValue((vault) => vault.entry(id));
     const hasSubfolders = useVaultValue((vault) => vault.subfolders(id).length > 0);
     const active = usePlace((place) => place.tab === 'Library' && place.folderId === id);
+    const isDragOver = useDropTarget(id).over;
+
+    useEffect(() => {
+        if (!isDragOver || expanded || !hasSubfolders) return undefined;
+        const timer = setTimeout(() => handlers.toggle(id), DRAG_EXPAND_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, [isDragOver, expanded, hasSubfolders, handlers, id]);
+
     if (!folder) return null;
     const indent = indentOf(depth);
     return (
@@ -42,7 +54,7 @@ export default function TreeRow({ id, depth, expanded, isTabStop, handlers }) {
                     aria-hidden
                     tabIndex={-1}
                     onPress={() => handlers.toggle(id)}
-                    style={[styles.twist, { width: indent + 44 }]}
+                    style={[styles.expandButton, { width: indent + 44 }]}
                 >
                     {({ hovered }) => (
                         <Icon
@@ -58,7 +70,7 @@ export default function TreeRow({ id, depth, expanded, isTabStop, handlers }) {
 }
 
 const styles = StyleSheet.create({
-    twist: {
+    expandButton: {
         position: 'absolute',
         top: 0,
         bottom: 0,

@@ -7,11 +7,15 @@ async function getCenter(locator) {
     return { x: x + width / 2, y: y + height / 2 };
 }
 
-async function dragWithMouse(page, source, target) {
+async function startMouseDrag(page, source, target) {
     const { x, y } = await getCenter(target);
     await source.hover();
     await page.mouse.down();
     await page.mouse.move(x, y, { steps: 8 });
+}
+
+async function dragWithMouse(page, source, target) {
+    await startMouseDrag(page, source, target);
     await page.mouse.up();
 }
 
@@ -69,6 +73,12 @@ test.describe('with a mouse', () => {
         await dragWithMouse(page, getRow(page, 'Memo'), getTreeItem(page, 'Work'));
         await getTreeItem(page, 'Work').click();
         await expectRows(page, ['Memo']);
+    });
+
+    test('a collapsed tree folder expands while a drag hovers over it', async ({ openLibrary }) => {
+        const { page } = await openLibrary(['Work/', 'Work/Old/', 'Memo']);
+        await startMouseDrag(page, getRow(page, 'Memo'), getTreeItem(page, 'Work'));
+        await expect(getTreeItem(page, 'Old')).toBeVisible();
     });
 
     test('a folder dropped on its own subfolder is refused', async ({ openLibrary }) => {
