@@ -49,7 +49,7 @@ const makeStyles = (theme) =>
             alignItems: 'center',
             alignContent: 'center',
         },
-        message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingStart: 8, paddingVertical: 2 },
+        message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingHorizontal: 8, paddingVertical: 2 },
         actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
         action: { minWidth: 44, paddingHorizontal: 8 },
     });
