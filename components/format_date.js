@@ -8,7 +8,8 @@ const clock = formatter({ hour: 'numeric', minute: '2-digit' });
 const day = formatter({ month: 'short', day: 'numeric' });
 const dayAndYear = formatter({ month: 'short', day: 'numeric', year: 'numeric' });
 
-const isSameDay = (a, b) => a.toDateString() === b.toDateString();
+const isSameDay = (a, b) =>
+    a.getDate() === b.getDate() && a.getMonth() === b.getMonth() && a.getFullYear() === b.getFullYear();
 
 // "9:41 AM" today, then "Yesterday", "Jan 6" and "Dec 28, 2026".
 export function formatDate(time, now = new Date()) {

@@ -1,8 +1,9 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme } from '../theme/use_theme.js';
 
 // Screen readers skip an icon unless it has a label.
-export default function Icon({ name, size = 24, tone = 'quiet', color, label, style }) {
+function Icon({ name, size = 24, tone = 'quiet', color, label, style }) {
     const { colors } = useTheme();
     const access = label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true };
     return (
@@ -15,3 +16,5 @@ export default function Icon({ name, size = 24, tone = 'quiet', color, label, st
         />
     );
 }
+
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { inBrowser } from '../components/browser.js';
 import EmptyState from '../components/empty_state.js';
@@ -6,7 +7,7 @@ import Text from '../components/text.js';
 
 const KEY_HINTS = { newNote: 'Write a note', commands: 'Find anything', shortcuts: 'See every shortcut' };
 
-export default function NothingOpen() {
+function NothingOpen() {
     return (
         <EmptyState icon="text-box-outline" message="Nothing is open" detail="Pick something from the list">
             {inBrowser &&
@@ -21,6 +22,8 @@ export default function NothingOpen() {
         </EmptyState>
     );
 }
+
+export default memo(NothingOpen);
 
 const styles = StyleSheet.create({
     hint: { flexDirection: 'row', alignItems: 'center', gap: 4 },

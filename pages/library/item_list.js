@@ -12,6 +12,9 @@ import { useCellHandlers } from './use_cell_handlers.js';
 import { usePagedIds } from './use_paged_ids.js';
 
 const NARROWEST_TILE = 150;
+// Both include the gap below the cell.
+const ROW_HEIGHT = 76;
+const TILE_HEIGHT = 188;
 
 const Cell = memo(ItemCell);
 const keyOf = (id) => id;
@@ -43,6 +46,8 @@ export default function ItemList({ listKey, readIds, tiles, selection, actions }
     );
     const tileColumnCount = useTileColumns();
     const columnCount = tiles ? tileColumnCount : 1;
+    const cellHeight = tiles ? TILE_HEIGHT : ROW_HEIGHT;
+    const { fontScale } = useWindowDimensions();
     const handlers = useCellHandlers({ readIds, selection, actions });
     const renderItem = useCallback(
         ({ item }) => <Cell id={item} tile={tiles} selection={selection} handlers={handlers} />,
@@ -71,14 +76,16 @@ export default function ItemList({ listKey, readIds, tiles, selection, actions }
                 onFocusRow={handleFocusRow}
             />
             <LegendList
-                key={columnCount}
+                key={`${columnCount}/${fontScale}`}
                 ref={listRef}
                 recycleItems
                 data={ids}
                 keyExtractor={keyOf}
                 renderItem={renderItem}
                 numColumns={columnCount}
-                estimatedItemSize={tiles ? 188 : 76}
+                estimatedItemSize={cellHeight}
+                // Enlarged text makes cells taller, so they are measured.
+                getFixedItemSize={fontScale > 1 ? undefined : () => cellHeight}
                 initialScrollIndex={initialIndex > 0 && initialIndex < ids.length ? initialIndex : undefined}
                 {...LIST_KEYBOARD_PROPS}
                 onLoad={() => setIsLoaded(true)}
