@@ -122,3 +122,10 @@ test('a note that contains JSON resembling an export stays text', async () => {
         assert.equal((await importMarkdown(text)).body, text);
     }
 });
+
+test('a UTF-8 name is decoded when the zip entry lacks the UTF-8 flag', async () => {
+    const zip = buildZip({ 'Été 東京.md': 'Text' });
+    const centralFlagsOffset = zip.indexOf('PK\x01\x02') + 8;
+    zip.writeUInt16LE(0, centralFlagsOffset);
+    assert.equal((await importSingleNote({ 'a.zip': zip })).title, 'Été 東京');
+});

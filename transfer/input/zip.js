@@ -1,8 +1,9 @@
+// zip.js is pinned: later releases contain `import(variable)`, which the Hermes compiler rejects.
 import { ZipReader } from '@zip.js/zip.js/lib/zip-core-reader.js';
 import crc32 from 'crc-32';
 import { Inflate } from 'fflate';
 import { Refusal } from '../../vault/refusal.js';
-import { createDataView, MB } from './bytes.js';
+import { createDataView, decodeUtf8, MB } from './bytes.js';
 import { decompressChunks } from './decompress.js';
 
 const STORE_METHOD = 0;
@@ -55,7 +56,7 @@ async function* readEntryChunks(entry, read, checkpoint) {
             checksum = crc32.buf(chunk, checksum);
             yield chunk;
         }
-        if (size !== entry.uncompressedSize || checksum >>> 0 !== entry.crc32) {
+        if (size !== entry.uncompressedSize || checksum >>> 0 !== entry.signature) {
             throw new Error(`Size or CRC-32 mismatch in the zip entry at offset ${entry.offset}`);
         }
     } catch (error) {
@@ -63,13 +64,22 @@ async function* readEntryChunks(entry, read, checkpoint) {
     }
 }
 
+// macOS and Linux write UTF-8 names without the UTF-8 flag, and zip.js then decodes them as CP437.
+function decodeEntryPath(entry) {
+    try {
+        return decodeUtf8(entry.rawFilename);
+    } catch {
+        return entry.filename;
+    }
+}
+
 export async function listZipEntries(file, checkpoint) {
-    const input = { size: file.size, readUint8Array: file.read };
+    // zip.js ignores `byteOffset`, so each read is copied into its own buffer.
+    const readUint8Array = async (offset, length) => new Uint8Array(await file.read(offset, length));
+    const reader = new ZipReader({ size: file.size, readUint8Array });
     const entries = [];
     try {
-        for await (const entry of new ZipReader(input, {
-            filenameValidation: 'tolerant',
-        }).getEntriesGenerator()) {
+        for await (const entry of reader.getEntriesGenerator()) {
             entries.push(entry);
             await checkpoint();
         }
@@ -84,7 +94,7 @@ export async function listZipEntries(file, checkpoint) {
     }
     const read = createBufferedRead(file);
     return entries.map((entry) => ({
-        path: entry.filename,
+        path: entry.filenameUTF8 ? entry.filename : decodeEntryPath(entry),
         isDirectory: entry.directory,
         size: entry.uncompressedSize,
         modifiedAt: entry.lastModDate?.getTime(),
