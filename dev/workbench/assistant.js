@@ -39,4 +39,7 @@ export default function Assistant({ phoneSystem }) {
     );
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: 8 }, button: { flex: 1 } });
+const styles = StyleSheet.create({
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    button: { flexGrow: 1, flexBasis: 150 },
+});

@@ -32,19 +32,21 @@ export default function Workbench() {
                             them.
                         </Text>
                     </header>
-                    <div style={{ ...styles.column, width: 394 }}>
-                        <Widgets phoneSystem={phoneSystem} colorScheme={colorScheme} />
-                        <Assistant phoneSystem={phoneSystem} />
-                    </div>
-                    <div style={styles.column}>
-                        <Watch phoneSystem={phoneSystem} />
-                    </div>
-                    <div style={styles.column}>
+                    <div style={styles.switches}>
                         <Switches
                             phoneSystem={phoneSystem}
                             isDesktopSize={isDesktopSize}
                             onDesktopSizeChange={setDesktopSize}
                         />
+                    </div>
+                    <div style={styles.widgets}>
+                        <Widgets phoneSystem={phoneSystem} colorScheme={colorScheme} />
+                    </div>
+                    <div style={styles.watch}>
+                        <Watch phoneSystem={phoneSystem} />
+                    </div>
+                    <div style={styles.inputs}>
+                        <Assistant phoneSystem={phoneSystem} />
                         <OtherApp phoneSystem={phoneSystem} />
                     </div>
                 </div>
@@ -57,7 +59,16 @@ const WRAPPING_ROW = { display: 'flex', flexWrap: 'wrap', alignContent: 'flex-st
 
 const styles = {
     page: { ...WRAPPING_ROW, flex: 1, justifyContent: 'safe center', padding: 16, overflow: 'auto' },
-    standIns: { ...WRAPPING_ROW, flex: '1 1 394px', maxWidth: 962 },
+    standIns: { ...WRAPPING_ROW, flex: '1 1 394px', maxWidth: 1100 },
     header: { display: 'flex', flexDirection: 'column', gap: 4, width: '100%', paddingTop: 8 },
-    column: { display: 'flex', flexDirection: 'column', gap: 16, width: 268 },
+    switches: { width: '100%' },
+    widgets: { width: 394 },
+    watch: { flex: '1 1 268px', minWidth: 0 },
+    inputs: {
+        flex: '1 1 240px',
+        display: 'grid',
+        gridTemplateColumns: 'repeat(auto-fit, minmax(240px, 1fr))',
+        alignContent: 'start',
+        gap: 16,
+    },
 };

@@ -55,7 +55,11 @@ const VIEWS = {
         );
     },
     Spacer: (props) => renderBox({ flex: 1 }, props),
-    Text: (props) => renderBox({ overflowWrap: 'anywhere' }, props),
+    Text: (props) =>
+        renderBox(
+            { overflowWrap: 'anywhere' },
+            { ...props, modifiers: [...props.modifiers, { dir: 'auto' }] },
+        ),
     Image: ({ systemName, size, color, modifiers }) =>
         renderBox(STACK_STYLE, {
             modifiers,
