@@ -88,7 +88,8 @@ function createWindowGroup() {
     const { subscribe, notify } = createListeners();
     return function openWindow() {
         const self = {
-            exclusive: (name, work) => (queues.get(name) ?? queues.set(name, createTurns(null)).get(name))(work),
+            exclusive: (name, work) =>
+                (queues.get(name) ?? queues.set(name, createTurns(null)).get(name))(work),
             announce: (topic) => void setImmediate(() => notify({ topic, from: self })),
             subscribe: (wanted, listener) =>
                 subscribe(({ topic, from }) => from !== self && topic === wanted && listener()),
