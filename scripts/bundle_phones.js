@@ -1,6 +1,9 @@
 import { exportBundles } from './expo.js';
 
-const OUTPUT_DIRECTORY = '.expo/phone_bundles';
+// Bundling detects imports that resolve only on the web, and compiling detects syntax that Hermes rejects.
+const args = ['--platform', 'ios', '--platform', 'android', '--output-dir', '.expo/phone_bundles'];
 
-// Detects imports that resolve only on the web. The Hermes compiler has no build for Linux on Arm.
-await exportBundles(['-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY]);
+// The Hermes compiler has no build for Linux on Arm.
+if (process.platform === 'linux' && process.arch !== 'x64') args.push('--no-bytecode');
+
+await exportBundles(args);
