@@ -1,6 +1,12 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { unzipSync } from 'fflate';
-import { buildEnex, buildEnexNote, buildEnexResource, toByteEntries } from '../transfer/fixtures.js';
+import {
+    buildEnex,
+    buildEnexNote,
+    buildEnexResource,
+    buildZip,
+    toByteEntries,
+} from '../transfer/fixtures.js';
 import { enterPasscode, field, openItem, press, text } from './support/actions.js';
 import { atEachSize, expect, test } from './support/fixtures.js';
 import { openOtherDevice } from './support/other_device.js';
@@ -139,7 +145,7 @@ test('a truncated file shows the cause', async ({ openDevice }) => {
 
 test('a locked folder is a destination after the passcode', async ({ openDevice, services }) => {
     const page = await openWithLockedFolder({ openDevice, services });
-    await pickFiles(page, 'Import files', { 'Bank.txt': 'PIN 4321' });
+    await pickFiles(page, 'Import files', { 'Notes.zip': buildZip({ 'Bank.txt': 'PIN 4321' }) });
     await press(page, 'Import into');
     await openItem(page, 'Private');
     await enterPasscode(page, PASSCODE);
