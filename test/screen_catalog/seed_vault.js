@@ -1,4 +1,4 @@
-import { openTestVault } from '../support/vaults.js';
+import { openTestVault, saveBody } from '../support/vaults.js';
 
 export const PASSCODE = '2468';
 
@@ -10,13 +10,6 @@ async function addEntry(vault, fields) {
     const id = vault.newId();
     await vault.importBatch([{ id, ...fields }]);
     return id;
-}
-
-async function saveBody(vault, noteId, body) {
-    const draft = vault.openDraft(noteId);
-    await draft.flush();
-    draft.edit({ body });
-    await draft.close();
 }
 
 async function addConflict(vault) {
