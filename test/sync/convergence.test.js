@@ -206,6 +206,13 @@ test('during a pull, notes whose folder has not arrived are hidden and locked', 
     );
 });
 
+test('a note whose folder has not arrived stays hidden when it changes', async () => {
+    const { vault } = await interruptFirstPull();
+    assert.deepEqual(listTitles(vault), []);
+    await vault.setFavorite(vault.newest(), true);
+    assert.deepEqual(listTitles(vault), []);
+});
+
 test('an interrupted pull resumes from its cursor after a restart', async ({ mock }) => {
     const { vault, client } = await interruptFirstPull();
     const pull = mock.method(client, 'pull');

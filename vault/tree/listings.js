@@ -16,12 +16,12 @@ export function createListings(tree, index) {
 
     const orders = createOrders({ editedAt: index.editedAt, titleOf });
 
-    function beneath(parentId, kind, compare, isWanted = () => true) {
+    function getChildListing(parentId, kind, compare, isIncluded = () => true) {
         if (!byParent.has(parentId)) byParent.set(parentId, {});
-        const isChild = (row) => (tree.parentOf(row)?.id ?? null) === parentId;
+        const isChild = (row) => (tree.parentOf(row)?.id ?? null) === parentId && !tree.isAwaitingParent(row);
         return (byParent.get(parentId)[kind] ??= createListing({
             candidates: () => tree.rowsIn(parentId),
-            belongs: (row) => isWanted(row) && tree.isVisible(row) && isChild(row),
+            belongs: (row) => isIncluded(row) && tree.isVisible(row) && isChild(row),
             compare,
         }));
     }
@@ -38,7 +38,7 @@ export function createListings(tree, index) {
         compare: orders.newestFirst,
     });
     const subfolders = (parentId) =>
-        beneath(parentId, 'folders', orders.byTitle, (row) => row.type === 'folder');
+        getChildListing(parentId, 'folders', orders.byTitle, (row) => row.type === 'folder');
 
     function touch(before, row) {
         orders.forget(row);
@@ -57,8 +57,8 @@ export function createListings(tree, index) {
         favorites,
         everything,
         subfolders,
-        inFolder: (parentId, sort) => beneath(parentId, sort, orders.inFolder(sort)),
-        items: (listId) => beneath(listId, 'items', byPosition),
+        inFolder: (parentId, sort) => getChildListing(parentId, sort, orders.inFolder(sort)),
+        items: (listId) => getChildListing(listId, 'items', byPosition),
         folderNames(parentId) {
             if (!twinsByParent.has(parentId))
                 twinsByParent.set(parentId, numberTwins(subfolders(parentId).rows()));

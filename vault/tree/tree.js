@@ -105,6 +105,7 @@ export function createTree(store) {
         parentOf,
         isVisible,
         isStray: (row) => current().shape.strays.has(row),
+        isAwaitingParent: (row) => current().shape.waiting.has(row),
         rowsIn,
         subtree,
         countIn,
