@@ -4,6 +4,12 @@ import { inBrowser } from '../../components/browser.js';
 import { useKeys } from '../../components/use_keys.js';
 import GrowingInput from './growing_input.js';
 
+// The right-to-left blocks of Unicode, with the high surrogates of those beyond the basic plane.
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ud802\ud803\ud83a\ud83b\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+// With dir="auto", Chromium lays out the whole paragraph at each keystroke instead of the changed lines.
+const getDirection = (text) => (RIGHT_TO_LEFT.test(text) ? 'auto' : 'ltr');
+
 // The title or the body. It is the only component that renders at every keystroke.
 export default function NoteField({ writing, field, inputRef, ...rest }) {
     const text = useStore(writing, (state) => state[field]);
@@ -29,6 +35,7 @@ export default function NoteField({ writing, field, inputRef, ...rest }) {
             ref={inputRef}
             autoFocus={autoFocus}
             value={text}
+            dir={inBrowser ? getDirection(text) : undefined}
             scrollEnabled={false}
             onChangeText={(typed) =>
                 writing.type(field, field === 'title' ? typed.replace(/\n+/g, ' ') : typed)

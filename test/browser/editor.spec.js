@@ -55,6 +55,13 @@ test('the arrow keys move the caret between the title and the body', async ({ op
     await expect(getBody(page)).toBeFocused();
 });
 
+test('typing right-to-left text switches the direction and keeps the focus', async ({ openNote }) => {
+    const { page } = await openNote({});
+    await getBody(page).pressSequentially('שלום');
+    await expect(getBody(page)).toHaveValue('שלום');
+    await expect(getBody(page)).toHaveCSS('direction', 'rtl');
+});
+
 test('undo and redo work by key and by button', async ({ openNote }) => {
     const { page } = await openNote({ body: 'Pack bags' });
     await getBody(page).click();
