@@ -5,29 +5,16 @@ import { useStyles } from '../../theme/use_styles.js';
 import { stepFocus } from '../browser.js';
 import { useKeys } from '../use_keys.js';
 import Backdrop from './backdrop.js';
+import { getMenuFrame } from './menu_frame.js';
 import MenuItem from './menu_item.js';
-
-const WIDTH = 248;
-const MARGIN = 8;
-
-// Under the anchor if it fits, else over it, else against the bottom of the window. A button's menu lines up
-// with its far edge, and a pointer's starts at the pointer.
-function placeMenu({ x, y, width = 0, height = 0 }, wanted, screen, insets) {
-    const left = Math.max(MARGIN, Math.min(width ? x + width - WIDTH : x, screen.width - WIDTH - MARGIN));
-    const [ceiling, floor] = [insets.top + MARGIN, screen.height - insets.bottom - MARGIN];
-    const top = Math.max(y + height, ceiling);
-    if (top + wanted <= floor) return { left, top, maxHeight: floor - top };
-    const foot = y - MARGIN - wanted >= ceiling ? y - MARGIN : floor;
-    return { left, bottom: screen.height - foot, maxHeight: foot - ceiling };
-}
 
 export default function Menu({ label, items, anchor, onClose }) {
     const styles = useStyles(makeStyles);
     const screen = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const ref = useRef(null);
-    const shown = items.filter(Boolean);
-    const wanted = shown.length * 46 * Math.max(1, screen.fontScale) + 16;
+    const visibleItems = items.filter(Boolean);
+    const frame = getMenuFrame({ anchor, itemCount: visibleItems.length, screen, insets });
     useKeys({ next: () => stepFocus(ref.current, 1), previous: () => stepFocus(ref.current, -1) });
     return (
         <>
@@ -37,10 +24,10 @@ export default function Menu({ label, items, anchor, onClose }) {
                 role="menu"
                 aria-label={label}
                 onAccessibilityEscape={() => onClose()}
-                style={[styles.menu, placeMenu(anchor, wanted, screen, insets)]}
+                style={[styles.menu, frame]}
             >
                 <ScrollView contentContainerStyle={styles.items}>
-                    {shown.map((item, index) => (
+                    {visibleItems.map((item, index) => (
                         <MenuItem
                             key={item.label}
                             {...item}
@@ -59,7 +46,6 @@ const makeStyles = (theme) =>
         // A menu floats over cards of its own color, so it alone has an edge.
         menu: {
             position: 'absolute',
-            width: WIDTH,
             borderRadius: 12,
             borderWidth: 1,
             borderColor: theme.colors.edge,
