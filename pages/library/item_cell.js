@@ -18,7 +18,7 @@ import { describeAloud } from './item_wording.js';
 const SPOKEN_ACTIONS = [{ name: 'menu', label: 'More' }];
 
 // One item of a list, as a row or a tile. It follows its own entry, so a change draws no other cell again.
-export default function ItemCell({ id, tile, selection, handlers }) {
+export default function ItemCell({ id, tile, startOfDay, selection, handlers }) {
     const styles = useStyles(makeStyles);
     const entry = useEntryWithPreview(id);
     const isOpen = usePlace((place) => place.itemId === id);
@@ -56,7 +56,11 @@ export default function ItemCell({ id, tile, selection, handlers }) {
                 onPointerDown={(event) => handlers.startDrag(id, event)}
                 style={[styles.card, (selected ?? isOpen) && styles.marked, drop.over && styles.dropOver]}
             >
-                {tile ? <ItemTile entry={entry} /> : <ItemRow entry={entry} />}
+                {tile ? (
+                    <ItemTile entry={entry} startOfDay={startOfDay} />
+                ) : (
+                    <ItemRow entry={entry} startOfDay={startOfDay} />
+                )}
             </Touchable>
             <View style={[styles.corner, tile && styles.tileCorner, selecting && styles.passive]}>
                 {selecting ? (

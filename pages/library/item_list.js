@@ -6,6 +6,7 @@ import { focusRow } from '../../components/focus_row.js';
 import { LIST_KEYBOARD_PROPS } from '../../components/list_keyboard_props.js';
 import { usePlace } from '../../components/use_go.js';
 import { useLayout } from '../../components/use_layout.js';
+import { useStartOfDay } from '../../components/use_start_of_day.js';
 import ItemCell from './item_cell.js';
 import ListKeys from './list_keys.js';
 import { useCellHandlers } from './use_cell_handlers.js';
@@ -48,10 +49,13 @@ export default function ItemList({ listKey, readIds, tiles, selection, actions }
     const columnCount = tiles ? tileColumnCount : 1;
     const cellHeight = tiles ? TILE_HEIGHT : ROW_HEIGHT;
     const { fontScale } = useWindowDimensions();
+    const startOfDay = useStartOfDay();
     const handlers = useCellHandlers({ readIds, selection, actions });
     const renderItem = useCallback(
-        ({ item }) => <Cell id={item} tile={tiles} selection={selection} handlers={handlers} />,
-        [tiles, selection, handlers],
+        ({ item }) => (
+            <Cell id={item} tile={tiles} startOfDay={startOfDay} selection={selection} handlers={handlers} />
+        ),
+        [tiles, startOfDay, selection, handlers],
     );
 
     useEffect(() => {
@@ -80,6 +84,7 @@ export default function ItemList({ listKey, readIds, tiles, selection, actions }
                 ref={listRef}
                 recycleItems
                 data={ids}
+                extraData={startOfDay}
                 keyExtractor={keyOf}
                 renderItem={renderItem}
                 numColumns={columnCount}

@@ -5,7 +5,7 @@ import Icon from '../../components/icon.js';
 import Text from '../../components/text.js';
 import { describeContents } from './item_wording.js';
 
-export default function ItemRow({ entry }) {
+export default function ItemRow({ entry, startOfDay }) {
     const contents = describeContents(entry);
     const isFolder = entry.type === 'folder';
     return (
@@ -17,7 +17,7 @@ export default function ItemRow({ entry }) {
                 </Text>
                 <View style={styles.detail}>
                     <Text kind="detail" style={styles.date}>
-                        {formatDate(entry.editedAt) + (contents && ' · ')}
+                        {formatDate(entry.editedAt, new Date(startOfDay)) + (contents && ' · ')}
                     </Text>
                     <Text kind="detail" numberOfLines={1} style={styles.contents}>
                         {contents}

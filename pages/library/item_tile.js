@@ -8,7 +8,7 @@ import { useTheme } from '../../theme/use_theme.js';
 import { describeContents } from './item_wording.js';
 import TileTodos from './tile_todos.js';
 
-export default function ItemTile({ entry }) {
+export default function ItemTile({ entry, startOfDay }) {
     const { fontScale } = useWindowDimensions();
     const isFolder = entry.type === 'folder';
     const hasCenterIcon = entry.isLocked || isFolder;
@@ -46,13 +46,13 @@ export default function ItemTile({ entry }) {
                         tone={entry.preview ? 'text' : 'quiet'}
                         numberOfLines={isTitleWrapped ? 3 : 4}
                     >
-                        {describeContents(entry) || 'No text'}
+                        {describeContents(entry)}
                     </Text>
                 )}
             </View>
             <View style={styles.foot}>
                 <Text kind="detail" numberOfLines={1} style={styles.date}>
-                    {formatDate(entry.editedAt)}
+                    {formatDate(entry.editedAt, new Date(startOfDay))}
                 </Text>
                 {entry.isProtected && !entry.isLocked && <Icon name="lock-open-variant-outline" size={18} />}
             </View>

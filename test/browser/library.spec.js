@@ -106,3 +106,14 @@ test('Select all and Delete empty the folder', async ({ openLibrary }) => {
     await expect(text(page, '2 items deleted')).toBeVisible();
     await expect(getRows(page)).toHaveCount(0);
 });
+
+test("a row's time becomes Yesterday when the date changes", async ({ openDevice }) => {
+    const page = await openDevice({
+        beforeOpen: ({ clock }) => clock.install({ time: '2030-03-04T12:00:00' }),
+    });
+    await createFolder(page, 'Work');
+    await expect(getRow(page, 'Work')).toContainText('12:0');
+    await page.clock.setSystemTime('2030-03-05T08:00:00');
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(getRow(page, 'Work')).toContainText('Yesterday');
+});
