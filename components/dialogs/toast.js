@@ -49,7 +49,12 @@ export default function Toast({ message, undo, onClose }) {
     return (
         <KeyboardAvoidingView
             behavior="padding"
-            style={[StyleSheet.absoluteFill, styles.container, panes > 1 && styles.inCorner]}
+            style={[
+                StyleSheet.absoluteFill,
+                styles.container,
+                undo ? styles.interactive : styles.passive,
+                panes > 1 && styles.inCorner,
+            ]}
         >
             <FadeInView
                 onPointerEnter={() => setIsHovered(true)}
@@ -71,8 +76,9 @@ const makeStyles = (theme) =>
             paddingHorizontal: 24,
             alignItems: 'center',
             justifyContent: 'flex-end',
-            pointerEvents: 'box-none',
         },
+        interactive: { pointerEvents: 'box-none' },
+        passive: { pointerEvents: 'none' },
         inCorner: { alignItems: 'flex-end', paddingStart: '55%' },
         toast: {
             maxWidth: '100%',
