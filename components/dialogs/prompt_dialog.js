@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import Dialog from '../dialog.js';
 import TextField from '../text_field.js';
 import { useSubmit } from './use_submit.js';
@@ -14,6 +14,12 @@ export default function PromptDialog({
 }) {
     const [text, setText] = useState(initial);
     const { run, busy, error, clearError } = useSubmit(submit, onClose);
+    const inputRef = useRef(null);
+
+    useEffect(() => {
+        if (error) inputRef.current.focus();
+    }, [error]);
+
     return (
         <Dialog
             title={title}
@@ -26,6 +32,7 @@ export default function PromptDialog({
             ]}
         >
             <TextField
+                ref={inputRef}
                 autoFocus
                 // The web selects on a timer, which would overwrite the first character typed into an empty field.
                 selectTextOnFocus={initial !== '' && text === initial}
