@@ -31,3 +31,8 @@ export function stepFocus(element, step) {
     const index = controls.indexOf(document.activeElement);
     controls.at(index < 0 ? Math.min(step, 0) : (index + step) % controls.length)?.focus();
 }
+
+// An `onPointerEnter` handler. react-native-web does not forward the `title` attribute.
+export function showLabelTooltip({ currentTarget }) {
+    if (inBrowser) currentTarget.title = currentTarget.ariaLabel ?? '';
+}

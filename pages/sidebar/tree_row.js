@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useVaultValue } from '../../components/app_context.js';
-import { inBrowser } from '../../components/browser.js';
+import { inBrowser, showLabelTooltip } from '../../components/browser.js';
 import Icon from '../../components/icon.js';
 import { useDropTarget } from '../../components/use_drop_target.js';
 import { usePlace } from '../../components/use_go.js';
@@ -42,6 +42,7 @@ export default function TreeRow({ id, depth, expanded, isTabStop, handlers }) {
                 onPress={() => handlers.open(id)}
                 onLongPress={(event) => handlers.showMenu(id, event)}
                 onContextMenu={(event) => handlers.showMenu(id, event)}
+                onPointerEnter={showLabelTooltip}
                 onPointerDown={(event) => handlers.startDrag(id, event)}
                 style={{ paddingLeft: indent + 38 }}
             >
