@@ -1,8 +1,10 @@
 import { purgeRows } from '../library/deleting.js';
 import { reconcile } from '../records/conflicts.js';
+import { DEFAULT_LIST_ID } from '../records/ids.js';
 import { isSame } from '../records/merge.js';
 import { guardOn, isDeleted, isPurged, valueOf } from '../records/record.js';
 import { inTravelOrder, slices } from '../store/batches.js';
+import { preserveDefaultListLocks } from './default_list_locks.js';
 
 const TYPICAL_PHOTO_SIZE = 1_000_000;
 
@@ -36,14 +38,19 @@ export function createWholeRecords(core) {
     async function absorb(batch, options = {}) {
         for (const slice of slices(new Map(batch.map((each) => [each.record.id, each])).values())) {
             for (const { record, bytes } of slice) {
-                const isWanted = options.revive || !store.rows().get(record.id)?.purged;
-                if (bytes && isWanted) await photoStore.put(record.id, bytes);
+                const isPhotoNeeded = options.revive || !store.rows().get(record.id)?.purged;
+                if (bytes && isPhotoNeeded) await photoStore.put(record.id, bytes);
             }
+            const incomingList = slice.find(({ record }) => record.id === DEFAULT_LIST_ID)?.record;
             await ledger.transact(async (edit) => {
+                const [localList] = incomingList ? await edit.read([DEFAULT_LIST_ID]) : [];
                 await edit.takeIn(slice.map(({ record }) => ({ record })));
                 const live = options.revive ? slice.filter(({ record }) => !isDeleted(record)) : [];
                 const merged = await edit.read(live.map(({ record }) => record.id));
-                live.forEach(({ record }, at) => isDeleted(merged[at]) && revive(edit, merged[at], record));
+                live.forEach(({ record }, index) => {
+                    if (isDeleted(merged[index])) revive(edit, merged[index], record);
+                });
+                if (localList) await preserveDefaultListLocks(edit, localList, incomingList);
             });
         }
     }
