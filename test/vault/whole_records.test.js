@@ -76,3 +76,28 @@ test('an older copy of the default list does not bring back a removed lock', asy
     await olderCopy.records.copyInto(device.vault);
     assert.equal(device.vault.entry(DEFAULT_LIST_ID).isLocked, false);
 });
+
+async function readAllRecords(vault) {
+    const records = [];
+    for await (const batch of vault.records.readAll()) records.push(...batch);
+    return records;
+}
+
+for (const [lockName, addLock] of Object.entries(LOCK_METHODS)) {
+    test(`a purged note is restored locked from a backup that predates ${lockName}`, async () => {
+        const device = await openVaultWithTodo('own');
+        const { vault, proof } = device;
+        const noteId = await vault.createNote(null, { body: 'secret' });
+        // The backup then holds an explicit `lock: null`.
+        await vault.lock(noteId);
+        await removeLock(device, noteId);
+        const backup = await readAllRecords(vault);
+
+        await addLock(vault, noteId);
+        vault.unlock([noteId], proof);
+        await vault.deleteForever([noteId]);
+        await vault.relock();
+        await vault.records.absorb(backup, { revive: true });
+        await assert.rejects(vault.readNote(noteId), { code: 'locked' });
+    });
+}

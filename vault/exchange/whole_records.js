@@ -1,6 +1,8 @@
 import { purgeRows } from '../library/deleting.js';
+import { passcodeIdsIn } from '../locks/security.js';
 import { reconcile } from '../records/conflicts.js';
 import { DEFAULT_LIST_ID } from '../records/ids.js';
+import { NO_LOCKS, union } from '../records/lock_sets.js';
 import { isSame } from '../records/merge.js';
 import { guardOn, isDeleted, isPurged, valueOf } from '../records/record.js';
 import { inTravelOrder, slices } from '../store/batches.js';
@@ -10,7 +12,7 @@ const TYPICAL_PHOTO_SIZE = 1_000_000;
 
 // Whole records, past the lock gate: for backups and for moving into another vault, where the locks go along.
 export function createWholeRecords(core) {
-    const { store, ledger, history, photoStore, now } = core;
+    const { store, tree, ledger, history, photoStore, now } = core;
 
     async function* readAll() {
         const sizeOf = (row) => (row.type === 'photo' && !row.purged ? TYPICAL_PHOTO_SIZE : row.size);
@@ -25,14 +27,23 @@ export function createWholeRecords(core) {
         }
     }
 
-    function revive(edit, here, saved) {
-        if (!isPurged(here)) return edit.write(here, { restoredAt: now() });
+    // A backup can predate a lock, or a move into a locked folder. The restored record stays locked in both cases.
+    function getRevivedLock(current, saved) {
+        const ownLock = valueOf(current, 'lock') ?? valueOf(saved, 'lock') ?? NO_LOCKS;
+        if (valueOf(current, 'parent') === valueOf(saved, 'parent')) return ownLock;
+        // During a pull, the tree can also report a temporary lock that is not a passcode id.
+        const inheritedLocks = tree.locksOver(tree.row(current.id));
+        const passcodeIds = passcodeIdsIn(store).filter((id) => inheritedLocks.includes(id));
+        return union(ownLock, passcodeIds);
+    }
+
+    function reviveRecord(edit, current, saved) {
+        if (!isPurged(current)) return edit.write(current, { restoredAt: now() });
         const names = Object.keys(saved.fields).filter((name) => name !== 'released');
-        edit.write(
-            here,
-            Object.fromEntries(names.map((name) => [name, valueOf(saved, name)])),
-            guardOn(saved),
-        );
+        const values = Object.fromEntries(names.map((name) => [name, valueOf(saved, name)]));
+        const lock = getRevivedLock(current, saved);
+        if (lock.length > 0) values.lock = lock;
+        edit.write(current, values, guardOn(saved));
     }
 
     async function absorb(batch, options = {}) {
@@ -48,7 +59,7 @@ export function createWholeRecords(core) {
                 const live = options.revive ? slice.filter(({ record }) => !isDeleted(record)) : [];
                 const merged = await edit.read(live.map(({ record }) => record.id));
                 live.forEach(({ record }, index) => {
-                    if (isDeleted(merged[index])) revive(edit, merged[index], record);
+                    if (isDeleted(merged[index])) reviveRecord(edit, merged[index], record);
                 });
                 if (localList) await preserveDefaultListLocks(edit, localList, incomingList);
             });
