@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { openBackup, saveBackup } from '../../transfer/backup/backup.js';
 import { previewImport } from '../../transfer/import/preview.js';
 import { crypto } from '../support/node_parts.js';
-import { readAllBodies, saveBody } from '../support/vaults.js';
+import { readAllBodies, saveBody, setPasscode } from '../support/vaults.js';
 import { arbitraryLibrary, buildLibrary, createUnlockedView } from './arbitrary_library.js';
 import { captureOutput, openDevice, PROPERTY_SEED, snapshotLibrary, toPickedFiles } from './support.js';
 
@@ -105,6 +105,25 @@ for (const method of ['remove', 'deleteForever']) {
         assert.deepEqual(await readAllBodies(vault), ['zebra stripes']);
     });
 }
+
+test('restore keeps a passcode that was changed after the backup', async () => {
+    const device = await openDevice(FAST_KDF);
+    await setPasscode(device.vault, 'own');
+    const bytes = await createBackup(device);
+    const expected = [{ id: 'own', hash: 'new hash', salt: 'new salt' }];
+    await device.vault.security.savePasscodes(expected);
+    await restoreBackup(device, bytes);
+    assert.deepEqual(device.vault.security.passcodes(), expected);
+});
+
+test("another vault's backup does not turn off the app lock for new devices", async () => {
+    const target = await openDevice({ ...FAST_KDF, now: () => Date.UTC(2025, 0) });
+    await target.vault.security.setAppLockForNewDevices(true);
+    const source = await openDevice({ ...FAST_KDF, now: () => Date.UTC(2026, 0) });
+    await source.vault.security.setAppLockForNewDevices(false);
+    await restoreBackup(target, await createBackup(source));
+    assert.equal(target.vault.security.appLockForNewDevices(), true);
+});
 
 test('restore is idempotent', async () => {
     const { bytes } = await backUpOneNote();

@@ -92,9 +92,14 @@ export async function openBackup(parts, file, passphrase) {
     // The whole file is authenticated first, so that a corrupt backup changes nothing.
     async function restoreInto(vault, options = {}) {
         if (!isVerified) await verify();
+        const hadAppLock = vault.security.appLockForNewDevices();
         await forEachRecordChunk(options, (chunk) =>
             vault.records.absorb(decodeRecords(chunk, parts.codec), { revive: true }),
         );
+        // Another vault's later setting must not let new devices join this one without the app lock.
+        if (hadAppLock && !vault.security.appLockForNewDevices()) {
+            await vault.security.setAppLockForNewDevices(true);
+        }
     }
 
     return { savedAt: Date.parse(savedAt), verify, restoreInto };
