@@ -63,7 +63,9 @@ testRejection('an empty file', { 'a.enex': '' }, /is empty/);
 testRejection('an ENEX file with no notes', { 'a.enex': buildEnex() }, /no notes in it/);
 testRejection('text named as an ENEX file', { 'a.enex': 'Hello there' }, /not an Evernote export/);
 testRejection('Latin-1 text', { 'a.txt': Buffer.from('café', 'latin1') }, /“a\.txt”\. It is not UTF-8/);
-testRejection('UTF-16 text with a BOM', { 'a.txt': Buffer.from('\ufeffcafe', 'utf16le') }, /not UTF-8/);
+testRejection('truncated UTF-16 text', { 'a.txt': Buffer.from('fffe610062', 'hex') }, /cut off/);
+testRejection('UTF-16 text with a lone surrogate', { 'a.txt': Buffer.from('fffe3dd8', 'hex') }, /not UTF-8/);
+testRejection('UTF-32 text', { 'a.txt': Buffer.from('fffe000061000000', 'hex') }, /not UTF-8/);
 testRejection('UTF-16 text without a BOM', { 'a.md': Buffer.from('cafe', 'utf16le') }, /not UTF-8/);
 testRejection(
     'a UTF-16 ENEX file',

@@ -11,9 +11,13 @@ const CLEAN_FILES = { 'Café/one.md': NOTE, 'Été.txt': 'Chaud' };
 const mapFiles = (transform) =>
     Object.fromEntries(Object.entries(CLEAN_FILES).map(([path, text]) => transform(path, text)));
 
+const encodeUtf16Le = (text) => Buffer.from(`\ufeff${text}`, 'utf16le');
+
 const VARIANTS = {
     'CRLF line endings': mapFiles((path, text) => [path, `${text.replaceAll('\n', '\r\n')}\r\n`]),
     'a byte-order mark': mapFiles((path, text) => [path, `\ufeff${text}`]),
+    'UTF-16 LE text': mapFiles((path, text) => [path, encodeUtf16Le(text)]),
+    'UTF-16 BE text': mapFiles((path, text) => [path, encodeUtf16Le(text).swap16()]),
     'decomposed accents': mapFiles((path, text) => [path.normalize('NFD'), text.normalize('NFD')]),
     'upper-case extensions': { 'Café/one.MD': NOTE, 'Été.TXT': 'Chaud' },
     'backslash separators': mapFiles((path, text) => [path.replace('/', '\\'), text]),
@@ -39,6 +43,11 @@ for (const [variant, files] of Object.entries(VARIANTS)) {
 test('a picked directory becomes a folder, without its hidden directories', async () => {
     const { paths } = await importFiles({ 'Diary/Monday.md': 'x', 'Diary/.trash/Old.md': 'x' });
     assert.deepEqual(paths, ['Diary', 'Diary/Monday']);
+});
+
+test('a long UTF-16 file keeps every surrogate pair', async () => {
+    const expected = '京😀'.repeat(10_000);
+    assert.equal((await importMarkdown(encodeUtf16Le(expected))).body, expected);
 });
 
 test('an empty file becomes an empty note', async () => {

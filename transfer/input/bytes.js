@@ -3,6 +3,13 @@ import { Refusal } from '../../vault/refusal.js';
 export const MB = 1024 * 1024;
 const GB = 1024 * MB;
 
+const UTF16_LE_BOM = '\xff\xfe';
+const UTF16_BE_BOM = '\xfe\xff';
+// Keeps String.fromCharCode below the engine's argument limit.
+const UTF16_CHUNK_LENGTH = 8192;
+// NUL indicates UTF-32, whose byte-order mark starts like UTF16_LE_BOM.
+const NUL_OR_LONE_SURROGATE = /[\0\ud800-\udfff]/u;
+
 export const createDataView = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 export function concatBytes(chunks) {
@@ -59,6 +66,28 @@ export function decodeUtf8(bytes) {
     return text;
 }
 
+// `bytes` starts with a byte-order mark. TextDecoder is not used because on phones it supports only UTF-8.
+function decodeUtf16(bytes, isLittleEndian) {
+    if (bytes.length % 2 !== 0) throw new Refusal('truncated', 'It is cut off. Save or copy it again.');
+    const view = createDataView(bytes);
+    const codeUnits = new Uint16Array(bytes.length / 2 - 1);
+    for (let index = 0; index < codeUnits.length; index++) {
+        codeUnits[index] = view.getUint16((index + 1) * 2, isLittleEndian);
+    }
+    let text = '';
+    for (let start = 0; start < codeUnits.length; start += UTF16_CHUNK_LENGTH) {
+        text += String.fromCharCode(...codeUnits.subarray(start, start + UTF16_CHUNK_LENGTH));
+    }
+    if (NUL_OR_LONE_SURROGATE.test(text)) throw createEncodingError();
+    return text;
+}
+
+function decodeText(bytes) {
+    const isUtf16Le = hasAsciiAt(bytes, 0, UTF16_LE_BOM);
+    const isUtf16Be = hasAsciiAt(bytes, 0, UTF16_BE_BOM);
+    return isUtf16Le || isUtf16Be ? decodeUtf16(bytes, isUtf16Le) : decodeUtf8(bytes);
+}
+
 // Throughout transfer/, a file is {size, readChunks()}, where readChunks yields Uint8Arrays from the start.
 export const createMemoryFile = (bytes) => ({
     isInMemory: true,
@@ -76,5 +105,5 @@ export async function readAllBytes(file) {
 
 export async function readText(file, maxSize) {
     if (file.size > maxSize) throw createTooLargeError(maxSize);
-    return decodeUtf8(await readAllBytes(file));
+    return decodeText(await readAllBytes(file));
 }
