@@ -45,6 +45,11 @@ test('a picked directory becomes a folder, without its hidden directories', asyn
     assert.deepEqual(paths, ['Diary', 'Diary/Monday']);
 });
 
+test('a picked directory that holds only one subdirectory keeps both names', async () => {
+    const { paths } = await importFiles({ 'Diary/2026/Monday.md': 'x' });
+    assert.deepEqual(paths, ['Diary', 'Diary/2026', 'Diary/2026/Monday']);
+});
+
 test('a long UTF-16 file keeps every surrogate pair', async () => {
     const expected = '京😀'.repeat(10_000);
     assert.equal((await importMarkdown(encodeUtf16Le(expected))).body, expected);

@@ -30,7 +30,8 @@ function createSource(entries, { name, isPickedDirectory = false, isSequential =
     const filesByPath = new Map(files.map((file) => [file.path, file]));
     return {
         name,
-        rootFolderName: isPickedDirectory ? getBaseName(commonDirectory.slice(0, -1)) : '',
+        // Outermost first.
+        rootFolderNames: isPickedDirectory ? commonDirectory.split('/').slice(0, -1) : [],
         isSequential,
         files,
         emptyDirectories: relativeEntries.filter((entry) => entry.isDirectory).map(({ path }) => path),

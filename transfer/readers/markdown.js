@@ -30,7 +30,9 @@ function getVerbatimBody(rawText, frontMatter) {
 
 // Parses the Markdown and text files of `source`, which share one folder tree.
 export function createMarkdownReader(source) {
-    const rootFolder = source.rootFolderName ? createParsedFolder({ title: source.rootFolderName }) : null;
+    let rootFolder = null;
+    for (const title of source.rootFolderNames)
+        rootFolder = createParsedFolder({ parent: rootFolder, title });
     const foldersByDirectory = new Map([['', rootFolder]]);
     const filesByName = new Map(source.files.map((file) => [getBaseName(file.path), file]));
     let hasMarkdown = false;
