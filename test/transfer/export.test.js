@@ -101,6 +101,55 @@ test('locked items are excluded and counted, even while unlocked on screen', asy
     assert.equal(counts.locked, 2);
 });
 
+test('of two passcodes, only the entered one adds its notes to the export', async () => {
+    const device = await openDevice();
+    for (const passcodeId of ['first', 'second']) {
+        await setPasscode(device.vault, passcodeId);
+        await device.vault.lock(await device.vault.createNote(null, { title: passcodeId }), passcodeId);
+    }
+    const { paths } = await exportZip(device, createUnlockedView(device.vault, { passcodeIds: ['first'] }));
+    assert.deepEqual(paths, ['first.md', 'foldaway.json']);
+});
+
+// Awaits `mutate({vault, folderId, noteId})` on Later/Target while the export reads Earlier/Trigger.
+async function exportDuringMutation(mutate) {
+    let time = Date.UTC(2026, 0);
+    const device = await openDevice({ now: () => (time += 1000) });
+    const { vault } = device;
+    await setPasscode(vault);
+    const triggerId = await vault.createNote(await vault.createFolder(null, 'Earlier'), { title: 'Trigger' });
+    const folderId = await vault.createFolder(null, 'Later');
+    const noteId = await vault.createNote(folderId, { title: 'Target' });
+    const view = vault.withOwnLocks();
+    async function readNote(id) {
+        if (id === triggerId) await mutate({ vault, folderId, noteId });
+        return view.readNote(id);
+    }
+    return exportZip(device, { ...view, readNote });
+}
+
+test('a note that moves during the export is still exported', async () => {
+    const { paths } = await exportDuringMutation(({ vault, noteId }) => vault.move([noteId], null));
+    assert.deepEqual(paths, ['Earlier/', 'Later/', 'Earlier/Trigger.md', 'Later/Target.md', 'foldaway.json']);
+});
+
+test('a note whose folder is locked during the export is excluded and counted', async () => {
+    const { counts } = await exportDuringMutation(({ vault, folderId }) => vault.lock(folderId));
+    assert.deepEqual({ notes: counts.notes, locked: counts.locked }, { notes: 1, locked: 1 });
+});
+
+test('relocking the app does not exclude notes from an export that has their passcode', async () => {
+    const device = await openDevice();
+    const { vault } = device;
+    const proof = await setPasscode(vault);
+    const noteId = await vault.createNote(null, { title: 'Diary' });
+    await vault.lock(noteId);
+    vault.unlock([noteId], proof);
+    const view = createUnlockedView(vault, proof);
+    await vault.relock();
+    assert.deepEqual((await exportZip(device, view)).paths, ['Diary.md', 'foldaway.json']);
+});
+
 test('export then import preserves any library', () =>
     checkExports(30, async ({ view, bytes }) => {
         const device = await openDevice();

@@ -18,10 +18,18 @@ const MAX_FILE_PATH_LENGTH = 235;
 const MIN_NAME_LENGTH = 16;
 const OVERFLOW_DIRECTORY = 'Deeper folders';
 
-function countEntries(library) {
-    const rootIds = library.children(null);
-    const { notes, lists, folders } = library.countWithin(rootIds);
-    return rootIds.length + notes + lists + folders;
+// Returns the child ids of every readable folder, by folder id. Listing a folder only when its turn comes would
+// miss an entry that moves during the export.
+function snapshotTree(library) {
+    const childIdsByFolder = new Map();
+    const folderIds = [null];
+    for (const folderId of folderIds) {
+        // Oldest first, so that a duplicate title keeps its numeric suffix from one export to the next.
+        const childIds = [...library.children(folderId, 'created')].reverse();
+        childIdsByFolder.set(folderId, childIds);
+        for (const subfolderId of library.subfolders(folderId)) folderIds.push(subfolderId);
+    }
+    return childIdsByFolder;
 }
 
 // Writes a zip of Markdown files through `write(bytes)`. `library` comes from vault.withOwnLocks(): entries that
@@ -92,13 +100,13 @@ export async function exportMarkdown(parts, library, write, { signal, onProgress
         return entry.type === 'note' ? addNote(entry, directory, name) : addList(entry, directory, name);
     }
 
-    const total = countEntries(library);
+    const childIdsByFolder = snapshotTree(library);
+    const total = [...childIdsByFolder.values()].reduce((count, ids) => count + ids.length, 0);
     let completed = 0;
     for (let index = 0; index < folderQueue.length; index++) {
         const { folderId, directory } = folderQueue[index];
         const allocateName = createNameAllocator(directory ? [] : [MANIFEST_NAME, OVERFLOW_DIRECTORY]);
-        // Oldest first, so that a duplicate title keeps its numeric suffix from one export to the next.
-        for (const id of [...library.children(folderId, 'created')].reverse()) {
+        for (const id of childIdsByFolder.get(folderId)) {
             const entry = library.entry(id);
             if (entry?.isLocked) counts.locked++;
             else if (entry) await addEntry(entry, directory, allocateName);
