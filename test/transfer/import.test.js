@@ -92,6 +92,17 @@ test('notes imported into a locked folder are locked', async () => {
     assert.equal(vault.entry(noteId).isLocked, true);
 });
 
+test("of two passcodes, an imported locked note takes this device's", async () => {
+    const device = await openDevice();
+    await setPasscode(device.vault, 'another device');
+    const proof = await setPasscode(device.vault, 'this device');
+    const files = { 'Diary.md': '---\nlocked: true\nfoldaway: note 1\n---\n\nText' };
+    const { vault } = await importFiles(files, { device });
+    const [noteId] = vault.lockedWithin(null);
+    vault.unlock([noteId], proof);
+    assert.equal((await vault.readNote(noteId)).body, 'Text');
+});
+
 test('undo removes everything that was added', async () => {
     const { vault, report } = await importFiles(FILES);
     await undoImport(vault, report);

@@ -1,5 +1,5 @@
 import { generateNKeysBetween } from 'fractional-indexing';
-import { namesUnder, passcodeIdsIn, writeSecurity } from '../locks/security.js';
+import { getDefaultPasscodeId, namesUnder, writeSecurity } from '../locks/security.js';
 import { derivedId } from '../records/ids.js';
 import { union } from '../records/lock_sets.js';
 import { emptyRecord, withDeletion, withValues } from '../records/record.js';
@@ -24,19 +24,20 @@ export function createImporting({ store, tree, ledger, photoStore, codec, now, n
         };
     }
 
-    function planFor(thing) {
-        const { id, type, trashed, photo, items = [] } = thing;
-        const editedAt = thing.editedAt ?? thing.createdAt ?? now();
-        const title = checkedTitle[type](thing.title ?? '');
+    function planRecords(entry) {
+        const { id, type, trashed, photo, items = [] } = entry;
+        const editedAt = entry.editedAt ?? entry.createdAt ?? now();
+        const title = checkedTitle[type](entry.title ?? '');
         const values = {
-            parent: thing.parentId ?? null,
+            parent: entry.parentId ?? null,
             title,
-            createdAt: thing.createdAt ?? editedAt,
+            createdAt: entry.createdAt ?? editedAt,
             editedAt,
         };
-        if (thing.favorite) values.favorite = true;
-        if (thing.locked && passcodeIdsIn(store).length > 0) values.lock = passcodeIdsIn(store).slice(0, 1);
-        if (type === 'note') values.body = checkedBody(thing.body ?? '', codec);
+        if (entry.favorite) values.favorite = true;
+        const passcodeId = entry.locked && getDefaultPasscodeId(store);
+        if (passcodeId) values.lock = [passcodeId];
+        if (type === 'note') values.body = checkedBody(entry.body ?? '', codec);
         const plan = [{ id, type, values, trashed }];
         if (photo) {
             checkPhotoSize(photo);
@@ -48,10 +49,10 @@ export function createImporting({ store, tree, ledger, photoStore, codec, now, n
                 bytes: photo.bytes,
             });
         }
-        generateNKeysBetween(null, null, items.length).forEach((position, at) => {
-            const { text, done = false } = items[at];
+        generateNKeysBetween(null, null, items.length).forEach((position, index) => {
+            const { text, done = false } = items[index];
             const item = { parent: id, text: checkedItemText(text), done, position, editedAt };
-            plan.push({ id: derivedId(`${id}/${at}`), type: 'item', values: item, trashed });
+            plan.push({ id: derivedId(`${id}/${index}`), type: 'item', values: item, trashed });
         });
         return plan;
     }
@@ -76,7 +77,7 @@ export function createImporting({ store, tree, ledger, photoStore, codec, now, n
             ({ id }) => !isPresent(id),
         );
         const batch = newId().slice(0, 8);
-        for (const plans of slices(added.flatMap(planFor), ({ values }) => values.body?.length ?? 0)) {
+        for (const plans of slices(added.flatMap(planRecords), ({ values }) => values.body?.length ?? 0)) {
             for (const { id, bytes } of plans) if (bytes) await photoStore.put(id, bytes);
             await commit(plans, batch);
         }

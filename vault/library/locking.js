@@ -1,4 +1,4 @@
-import { passcodeIdsIn } from '../locks/security.js';
+import { getDefaultPasscodeId } from '../locks/security.js';
 import { isDeleted, releaseOf, withDeletion, withValues } from '../records/record.js';
 import { Refusal } from '../refusal.js';
 
@@ -31,21 +31,15 @@ export function openGuardsWithin({ tree }, gate, top) {
 export function createLocking(core, gate, drafts) {
     const { store, tree, ledger } = core;
 
-    // Where two passcodes exist, the one that was set here is the one that this user surely knows.
-    function usualPasscodeId() {
-        const ids = passcodeIdsIn(store);
-        if (ids.length === 0) throw new Refusal('no_passcode', 'Set a passcode first');
-        return ids.includes(store.meta().ownPasscodeId) ? store.meta().ownPasscodeId : ids[0];
-    }
-
     return {
         async lock(id, passcodeId) {
             await drafts.flushNotes();
-            const lock = [passcodeId ?? usualPasscodeId()];
+            const lockId = passcodeId ?? getDefaultPasscodeId(store);
+            if (!lockId) throw new Refusal('no_passcode', 'Set a passcode first');
             await ledger.rewrite([gate.opened(id)], (edit, record) => {
                 gate.opened(id);
                 gate.forget(id);
-                edit.write(record, { lock });
+                edit.write(record, { lock: [lockId] });
             });
         },
         async removeLock(id) {

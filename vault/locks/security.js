@@ -14,6 +14,12 @@ export const namesUnder = (store, prefix) =>
 
 export const passcodeIdsIn = (store) => namesUnder(store, PASSCODE);
 
+// Of two passcodes, the user surely knows the one that was set on this device. Undefined if there is none.
+export function getDefaultPasscodeId(store) {
+    const ids = passcodeIdsIn(store);
+    return ids.includes(store.meta().ownPasscodeId) ? store.meta().ownPasscodeId : ids[0];
+}
+
 export const writeSecurity = (ledger, values, meta) =>
     ledger.transact(async (edit) => {
         const [record] = await edit.read([SECURITY_ID]);
