@@ -5,6 +5,7 @@ import {
     createPhoto,
     listTitles,
     openDevices,
+    openDevicesWithNote,
     openDraft,
     openTestVault,
     saveBody,
@@ -221,4 +222,15 @@ test("of two passcodes set concurrently, neither opens the other's text", async 
     assert.equal(vault.unlock([noteIds[0]], proofs[0]), true);
     assert.equal(vault.unlock([noteIds[1]], proofs[0]), false);
     assert.equal(vault.unlock([noteIds[1]], proofs[1]), true);
+});
+
+test('locking a note also locks its conflict copy', async () => {
+    const { local, remote, id, syncAll } = await openDevicesWithNote();
+    await saveBody(local, id, 'local secret');
+    await saveBody(remote, id, 'remote secret');
+    await syncAll();
+    await setPasscode(local);
+    await local.lock(id);
+    const [copyId] = local.conflictCopies(id);
+    await assert.rejects(local.readNote(copyId), { code: 'locked' });
 });

@@ -36,9 +36,11 @@ export function createLocking(core, gate, drafts) {
             await drafts.flushNotes();
             const lockId = passcodeId ?? getDefaultPasscodeId(store);
             if (!lockId) throw new Refusal('no_passcode', 'Set a passcode first');
-            await ledger.rewrite([gate.opened(id)], (edit, record) => {
-                gate.opened(id);
-                gate.forget(id);
+            // A conflict copy holds nearly the same text as its note.
+            const unprotectedCopies = tree.copiesOf(id).filter((row) => tree.locksOver(row).length === 0);
+            await ledger.rewrite([gate.opened(id), ...unprotectedCopies], (edit, record) => {
+                gate.opened(record.id);
+                gate.forget(record.id);
                 edit.write(record, { lock: [lockId] });
             });
         },
