@@ -103,6 +103,23 @@ test("of two passcodes, an imported locked note takes this device's", async () =
     assert.equal((await vault.readNote(noteId)).body, 'Text');
 });
 
+test('importing a purged locked folder again does not unlock its deleted notes', async () => {
+    const files = { 'Diary/Monday.md': 'Text' };
+    const { device, vault } = await importFiles(files);
+    const proof = await setPasscode(vault);
+    const folderId = findId(vault, 'Diary');
+    const noteId = await vault.createNote(folderId, { body: 'secret' });
+    await vault.remove([noteId]);
+    await vault.lock(folderId);
+    vault.unlock([folderId], proof);
+    await vault.remove([folderId]);
+    await vault.deleteForever([folderId]);
+    await vault.relock();
+
+    await importFiles(files, { device });
+    await assert.rejects(vault.readNote(noteId), { code: 'locked' });
+});
+
 test('undo removes everything that was added', async () => {
     const { vault, report } = await importFiles(FILES);
     await undoImport(vault, report);

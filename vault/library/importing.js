@@ -12,6 +12,7 @@ const IMPORT_SALT = 'importSalt/';
 // Adding reveals nothing, so a long import goes on after its destination has locked again.
 export function createImporting({ store, tree, ledger, photoStore, codec, now, newId }) {
     const isPresent = (id) => store.rows().has(id) && !store.rows().get(id).purged;
+    const isPurgedFolder = (row) => row?.type === 'folder' && row.purged;
 
     // Ids made from content alone would let the server confirm a guess at the text. A joined vault has two salts.
     async function importIds() {
@@ -20,7 +21,9 @@ export function createImporting({ store, tree, ledger, photoStore, codec, now, n
         const salts = namesUnder(store, IMPORT_SALT);
         return (fingerprint) => {
             const ids = salts.map((salt) => derivedId(`${salt}/${fingerprint}`));
-            return ids.find(isPresent) ?? ids[0];
+            const id = ids.find(isPresent) ?? ids[0];
+            // A purged folder's lock still covers the deleted notes beneath it, so its record is not reused.
+            return isPurgedFolder(tree.row(id)) ? newId() : id;
         };
     }
 
