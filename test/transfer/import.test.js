@@ -140,6 +140,13 @@ test('undo retains a list that was edited', async () => {
     assert.deepEqual(await listPaths(vault), ['Trips', 'Trips/Pack']);
 });
 
+test('undo retains an edited list whose imported date is in the future', async () => {
+    const { vault, report } = await importFiles({ 'Pack.md': '---\ndate: 2999-01-01\n---\n- [ ] Hat' });
+    await vault.addItems(findId(vault, 'Pack'), ['Boots']);
+    await undoImport(vault, report);
+    assert.deepEqual(await listPaths(vault), ['Pack']);
+});
+
 test('undo retains a note with an unsaved edit', async () => {
     const { vault, report } = await importFiles(FILES);
     const draft = await openDraft(vault, findId(vault, 'Map'));

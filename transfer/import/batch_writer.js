@@ -18,6 +18,7 @@ export function createBatchWriter(vault, report) {
         const entry = vault.entry(record.id);
         if (!entry) return;
         report.editedAtById.set(record.id, entry.editedAt);
+        if (record.items) report.itemsByListId.set(record.id, record.items);
         report.counts[COUNT_KEYS[record.type]]++;
         if (record.photo) report.counts.photos++;
         if (record.trashed && record.type !== 'folder') report.counts.trashed++;

@@ -16,6 +16,7 @@ const createReport = ({ counts, skippedPaths, scheduler }) => ({
     skippedPaths,
     // Every record that was added, parents first. Undo compares the edit times.
     editedAtById: new Map(),
+    itemsByListId: new Map(),
     // The cancellation or storage error that ended the import early.
     stopReason: null,
     scheduler,
