@@ -113,6 +113,18 @@ test('a new note that is saved and then emptied is removed on close', async () =
     assert.equal(vault.isEmpty(), true);
 });
 
+test('a long text that is cleared from a new note can be recovered from Recently deleted', async () => {
+    const { vault } = await openTestVault();
+    const expected = 'A long first draft. '.repeat(20);
+    const draft = openNewDraft(vault);
+    draft.edit({ body: expected });
+    await draft.flush();
+    draft.edit({ body: '' });
+    await draft.close();
+    const [version] = await vault.versions(vault.recentlyDeleted()[0]);
+    assert.equal(version.body, expected);
+});
+
 test('a clean draft follows a remote edit', async () => {
     const { local, remote, id, syncAll } = await openDevicesWithNote();
     const draft = await openDraft(local, id);

@@ -1,4 +1,4 @@
-import { purgeRows } from '../library/deleting.js';
+import { discardIfBlank, purgeRows } from '../library/deleting.js';
 import { createListeners } from '../listeners.js';
 import { conflictCopyId } from '../records/conflicts.js';
 import { NO_LOCKS, union } from '../records/lock_sets.js';
@@ -158,10 +158,7 @@ export function createDraft(core, gate, firstId, { folderId = null, isNew = fals
     }
 
     async function dropIfLeftEmpty() {
-        const isBlank = (row) => !row.title.trim() && !row.preview && !row.photoId;
-        if (isNew && isStored() && !hasUnsaved() && isBlank(tree.row(id))) {
-            await purgeRows(core, [tree.row(id)], isBlank);
-        }
+        if (isNew && isStored() && !hasUnsaved()) await discardIfBlank(core, tree.row(id));
     }
 
     follow([]);

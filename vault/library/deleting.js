@@ -28,6 +28,21 @@ export async function purgePhotos(core, ids) {
     );
 }
 
+const isBlankNote = (row) => !row.title.trim() && !row.preview && !row.photoId;
+
+// A purge also erases history, so a blank note with earlier versions goes to Recently deleted instead.
+export async function discardIfBlank(core, noteRow) {
+    const { history, ledger, now } = core;
+    if (!isBlankNote(noteRow)) return;
+    const [versions] = await history.readMany([noteRow.id]);
+    if (versions.length === 0) return purgeRows(core, [noteRow], isBlankNote);
+    await ledger.rewrite([noteRow], (edit, record, row) => {
+        if (!isBlankNote(row) || row.deletedAt) return;
+        const mark = { stamp: ledger.stampFor(record), at: now(), batch: row.id };
+        edit.replace(record, withDeletion(record, mark));
+    });
+}
+
 // Any write that the deletion mark doesn't cover brings a record back. Its folders come back with it.
 export async function restoreRows({ tree, ledger, now }, rows) {
     const all = new Set(rows);
