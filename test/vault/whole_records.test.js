@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DEFAULT_LIST_ID } from '../../vault/records/ids.js';
-import { openTestVault, setPasscode } from '../support/vaults.js';
+import { createPhoto, openTestVault, setPasscode } from '../support/vaults.js';
 
 // One clock for every vault, so that a later call always has the later stamp.
 let time = Date.UTC(2026, 0);
@@ -101,3 +101,24 @@ for (const [lockName, addLock] of Object.entries(LOCK_METHODS)) {
         await assert.rejects(vault.readNote(noteId), { code: 'locked' });
     });
 }
+
+async function backUpNoteWithPhoto() {
+    const { vault, parts } = await openTestVault({ now });
+    const noteId = await vault.createNote(null, { body: 'text' });
+    await vault.setPhoto(noteId, createPhoto('photo'));
+    return { vault, parts, noteId, backup: await readAllRecords(vault) };
+}
+
+test('a restore brings back the photo of a purged note', async () => {
+    const { vault, noteId, backup } = await backUpNoteWithPhoto();
+    await vault.deleteForever([noteId]);
+    await vault.records.absorb(backup, { revive: true });
+    assert.equal(Buffer.from((await vault.readPhoto(noteId)).bytes).toString(), 'photo');
+});
+
+test('a restore stores no bytes for a photo that was since removed from its note', async () => {
+    const { vault, parts, noteId, backup } = await backUpNoteWithPhoto();
+    await vault.removePhoto(noteId);
+    await vault.records.absorb(backup, { revive: true });
+    assert.deepEqual(await parts.blobs.list(), []);
+});

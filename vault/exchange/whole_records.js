@@ -1,4 +1,4 @@
-import { purgeRows } from '../library/deleting.js';
+import { purgePhotos, purgeRows } from '../library/deleting.js';
 import { passcodeIdsIn } from '../locks/security.js';
 import { reconcile } from '../records/conflicts.js';
 import { DEFAULT_LIST_ID } from '../records/ids.js';
@@ -52,6 +52,9 @@ export function createWholeRecords(core) {
                 const isPhotoNeeded = options.revive || !store.rows().get(record.id)?.purged;
                 if (bytes && isPhotoNeeded) await photoStore.put(record.id, bytes);
             }
+            const purgedPhotoIds = slice
+                .filter(({ record }) => record.type === 'photo' && store.rows().get(record.id)?.purged)
+                .map(({ record }) => record.id);
             const incomingList = slice.find(({ record }) => record.id === DEFAULT_LIST_ID)?.record;
             await ledger.transact(async (edit) => {
                 const [localList] = incomingList ? await edit.read([DEFAULT_LIST_ID]) : [];
@@ -63,6 +66,8 @@ export function createWholeRecords(core) {
                 });
                 if (localList) await preserveDefaultListLocks(edit, localList, incomingList);
             });
+            // Notes precede photos, so a revived photo that no note uses by now was removed or replaced.
+            if (options.revive) await purgePhotos(core, purgedPhotoIds);
         }
     }
 
