@@ -224,13 +224,25 @@ test("of two passcodes set concurrently, neither opens the other's text", async 
     assert.equal(vault.unlock([noteIds[1]], proofs[1]), true);
 });
 
-test('locking a note also locks its conflict copy', async () => {
+async function openVaultWithConflict() {
     const { local, remote, id, syncAll } = await openDevicesWithNote();
     await saveBody(local, id, 'local secret');
     await saveBody(remote, id, 'remote secret');
     await syncAll();
     await setPasscode(local);
-    await local.lock(id);
-    const [copyId] = local.conflictCopies(id);
-    await assert.rejects(local.readNote(copyId), { code: 'locked' });
+    return { vault: local, noteId: id, copyId: local.conflictCopies(id)[0] };
+}
+
+test('locking a note also locks its conflict copy', async () => {
+    const { vault, noteId, copyId } = await openVaultWithConflict();
+    await vault.lock(noteId);
+    await assert.rejects(vault.readNote(copyId), { code: 'locked' });
+});
+
+test('moving a note into a locked folder also moves its conflict copy', async () => {
+    const { vault, noteId, copyId } = await openVaultWithConflict();
+    const folderId = await vault.createFolder(null, 'Private');
+    await vault.lock(folderId);
+    await vault.move([noteId], folderId);
+    await assert.rejects(vault.readNote(copyId), { code: 'locked' });
 });

@@ -2,7 +2,7 @@ import { emptyRecord } from '../records/record.js';
 import { checkedTitle, nameKey } from '../records/text.js';
 import { Refusal } from '../refusal.js';
 import { containerName } from '../tree/names.js';
-import { openGuardsWithin, releaseText } from './locking.js';
+import { findUnprotectedCopies, openGuardsWithin, releaseText } from './locking.js';
 
 // Making folders, and naming, starring and moving anything.
 export function createFiling(core, gate, drafts) {
@@ -59,7 +59,11 @@ export function createFiling(core, gate, drafts) {
 
     async function move(ids, folderId) {
         await drafts.flushNotes();
-        const rows = ids.map(gate.opened).filter((row) => parentIdOf(row) !== folderId);
+        const isDestinationLocked = tree.locksOver(tree.row(folderId)).length > 0;
+        const copies = isDestinationLocked ? ids.flatMap((id) => findUnprotectedCopies(tree, id)) : [];
+        const rows = [...new Set([...ids.map(gate.opened), ...copies])].filter(
+            (row) => parentIdOf(row) !== folderId,
+        );
         const origins = new Map(rows.map((row) => [parentIdOf(row), []]));
         for (const row of rows) origins.get(parentIdOf(row)).push(row.id);
         await place(rows, folderId);

@@ -28,6 +28,10 @@ export function openGuardsWithin({ tree }, gate, top) {
     return new Map(rows.map((row) => [row.id, String(row.guard)]));
 }
 
+// A conflict copy holds nearly the same text as its note, so it is locked whenever the note is.
+export const findUnprotectedCopies = (tree, noteId) =>
+    tree.copiesOf(noteId).filter((row) => tree.locksOver(row).length === 0);
+
 export function createLocking(core, gate, drafts) {
     const { store, tree, ledger } = core;
 
@@ -36,9 +40,7 @@ export function createLocking(core, gate, drafts) {
             await drafts.flushNotes();
             const lockId = passcodeId ?? getDefaultPasscodeId(store);
             if (!lockId) throw new Refusal('no_passcode', 'Set a passcode first');
-            // A conflict copy holds nearly the same text as its note.
-            const unprotectedCopies = tree.copiesOf(id).filter((row) => tree.locksOver(row).length === 0);
-            await ledger.rewrite([gate.opened(id), ...unprotectedCopies], (edit, record) => {
+            await ledger.rewrite([gate.opened(id), ...findUnprotectedCopies(tree, id)], (edit, record) => {
                 gate.opened(record.id);
                 gate.forget(record.id);
                 edit.write(record, { lock: [lockId] });
