@@ -187,3 +187,13 @@ test('a storage failure stops the import and reports the records that it stored'
     assert.equal(report.editedAtById.size, 200);
     assert.equal(device.vault.newest().length, 200);
 });
+
+test('an undated note with the same text and a different image is not a duplicate', async () => {
+    const buildFiles = (imageContent) => ({
+        'Scan.md': '![](scan.png)',
+        'scan.png': buildImage(imageContent),
+    });
+    const { device } = await importFiles(buildFiles('first page'));
+    const { report } = await importFiles(buildFiles('another page'), { device });
+    assert.equal(report.counts.photos, 1);
+});

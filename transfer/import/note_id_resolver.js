@@ -8,7 +8,8 @@ export function createNoteIdResolver(parts, vault, deriveId) {
     let isDefaultListIdUsed = Boolean(vault.entry(DEFAULT_LIST_ID));
 
     async function deriveContentId(note, { title, text, tagLine }) {
-        const discriminator = note.createdAt ?? note.editedAt ?? note.parent?.title;
+        const attachmentSizes = note.attachments.map(({ file }) => file?.size);
+        const discriminator = note.createdAt ?? note.editedAt ?? [note.parent?.title, attachmentSizes];
         const attachmentNames = note.attachments.map(({ name }) => name);
         const content = JSON.stringify([title, tagLine, discriminator, attachmentNames]) + text;
         const digest = await computeSha256(parts, parts.codec.toUtf8(content));
