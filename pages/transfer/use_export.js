@@ -21,7 +21,7 @@ export function useExport(store) {
             if (choice !== 'include') return choice === 'exclude';
             const proof = await passcode.ask('Export locked items');
             if (!proof) return false;
-            for (const id of listLockedIds(library)) library.unlock([id], proof);
+            library.unlock(listLockedIds(library), proof);
         }
         return true;
     }
