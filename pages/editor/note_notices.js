@@ -14,13 +14,18 @@ function copyToSettle(vault, id) {
 export default function NoteNotices({ writing, id }) {
     const go = useGo();
     const error = useStore(writing, (state) => state.error);
+    const isOverLimit = useStore(writing, (state) => state.isOverLimit);
     const isOffered = useStore(writing, (state) => state.isOffered);
     const copyId = useVaultValue((vault) => copyToSettle(vault, id));
     if (!error && !isOffered && !copyId) return null;
     return (
         <View style={styles.notices}>
             {Boolean(error) && (
-                <Notice danger message={error} actions={[{ label: 'Try again', onPress: writing.flush }]} />
+                <Notice
+                    danger
+                    message={error}
+                    actions={isOverLimit ? [] : [{ label: 'Try again', onPress: writing.flush }]}
+                />
             )}
             {isOffered && (
                 <Notice

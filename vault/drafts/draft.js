@@ -49,7 +49,8 @@ export function createDraft(core, gate, firstId, { folderId = null, isNew = fals
             status: current,
             ...(current === 'ready' ? text : { title: '', body: '' }),
             save: error ? 'failed' : hasUnsaved() ? 'unsaved' : isStored() ? 'saved' : 'new',
-            error,
+            error: error?.message ?? null,
+            isOverLimit: error?.code === 'too_long',
             editedAt: tree.row(id)?.editedAt ?? null,
             outsideEdits,
         };
@@ -124,9 +125,9 @@ export function createDraft(core, gate, firstId, { folderId = null, isNew = fals
             } else if (!isStored()) {
                 base = { ...base, ...changed };
             }
-            error = refusal?.message ?? null;
+            error = refusal;
         } catch (failure) {
-            error = failure.message;
+            error = failure;
             if (failure.code === 'storage') autosave.afterFailure();
         }
         publish();
