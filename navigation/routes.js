@@ -1,7 +1,6 @@
 import history from '../pages/history/routes.js';
 import linking from '../pages/linking/routes.js';
 import recentlyDeleted from '../pages/recently_deleted/routes.js';
-import settings from '../pages/settings/routes.js';
 import TodoList from '../pages/todo_list/todo_list.js';
 import transfer from '../pages/transfer/routes.js';
 import NoteScreen from './note_screen.js';
@@ -12,6 +11,5 @@ export const ROUTES = [
     ...history,
     ...linking,
     ...recentlyDeleted,
-    ...settings,
     ...transfer,
 ];
