@@ -12,4 +12,23 @@ if (!executablePath) {
     throw new Error("Chromium isn't on the PATH. Install it, or set CHROMIUM_PATH in .env to its full path.");
 }
 
-export const launchOptions = { executablePath };
+const DISABLED_FEATURES = [
+    // Each browser context would otherwise start a renderer for the address bar, which costs more than the app.
+    'WebUIOmniboxPopup',
+    'WebUIOmniboxAimPopup',
+    'WebUIOmniboxFullPopup',
+    // This --disable-features replaces Playwright's own, so its entries are repeated.
+    'AimEnabled',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+    'HttpsUpgrades',
+    'LensOverlay',
+    'MediaRouter',
+    'NetworkTimeServiceQuerying',
+    'OptimizationHints',
+    'PaintHolding',
+    'PreconnectToSearch',
+    'ThirdPartyStoragePartitioning',
+];
+
+export const launchOptions = { executablePath, args: [`--disable-features=${DISABLED_FEATURES.join()}`] };
