@@ -1,41 +1,11 @@
 import { LIMITS } from '../limits.js';
-import { fold } from './fold.js';
 import { parseQuery } from './query.js';
-import { mayContain, probesFor } from './signature.js';
+import { createRowColumns, getFoldedTitle } from './row_columns.js';
 
 // The first batch is small, so that the first screen of results shows early.
 const FIRST_BATCH_LENGTH = 16;
 const MAX_BATCH_LENGTH = 256;
 const MAX_BATCH_CHARACTERS = 2_000_000;
-
-const getFoldedTitle = (row) => (row.foldedTitle ??= fold(row.title));
-
-function hasAllTerms(terms, title, text) {
-    for (let index = 0; index < terms.length; index++) {
-        if (!title.includes(terms[index]) && !text?.includes(terms[index])) return false;
-    }
-    return true;
-}
-
-// Stops after `limit` + 1 title matches, since no text match could then be shown.
-function partitionByTitle(rows, terms, limit) {
-    const titleMatches = [];
-    const otherRows = [];
-    for (let index = 0; index < rows.length && titleMatches.length <= limit; index++) {
-        const row = rows[index];
-        if (hasAllTerms(terms, getFoldedTitle(row), null)) titleMatches.push(row);
-        else otherRows.push(row);
-    }
-    return { titleMatches, otherRows };
-}
-
-function mayMatchText(row, signature, terms, probesByTerm) {
-    for (let index = 0; signature && index < terms.length; index++) {
-        if (mayContain(signature, probesByTerm[index])) continue;
-        if (terms.length === 1 || !getFoldedTitle(row).includes(terms[index])) return false;
-    }
-    return row.type !== 'folder';
-}
 
 function* splitIntoBatches(rows) {
     let maxLength = FIRST_BATCH_LENGTH;
@@ -54,45 +24,61 @@ function* splitIntoBatches(rows) {
 }
 
 // Title matches first, then the newest. A locked item is matched by its title alone.
-export function createSearch({ store, tree, textCache }, gate) {
-    const listNewestRows = () => tree.listings().everything.rows();
+export function createSearch({ store, tree, textCache, version }, gate) {
+    let cachedColumns = null;
+    let cachedVersion = null;
+
+    function getColumns() {
+        if (cachedVersion !== version()) {
+            cachedColumns = createRowColumns([...tree.listings().everything.rows()]);
+            cachedVersion = version();
+        }
+        return cachedColumns;
+    }
+
     const joinItemTexts = (list) => tree.listings().items(list.id).rows().map(getFoldedTitle).join('\n');
 
-    async function findCandidates(rows, terms) {
-        const { load, getSignature } = store.signatures();
+    async function findCandidates(columns, terms, titleMasks) {
+        const { load, findExcludedTextMarks } = store.signatures();
         await load();
-        const probesByTerm = terms.map(probesFor);
-        return rows.filter((row) => mayMatchText(row, getSignature(row), terms, probesByTerm));
+        return columns.selectRows(
+            terms.map((term, index) =>
+                columns.createCandidateMask(titleMasks[index], findExcludedTextMarks(term)),
+            ),
+        );
     }
 
     async function findTextMatches(candidates, terms) {
-        const rows = candidates.filter(gate.isOpen);
+        const rows = candidates.filter((row) => row.type !== 'folder' && gate.isOpen(row));
         const bodies = await textCache.getFoldedBodies(rows.filter((row) => row.type === 'note'));
         return rows.filter((row) => {
             const text = row.type === 'note' ? bodies.get(row) : joinItemTexts(row);
-            return hasAllTerms(terms, getFoldedTitle(row), text);
+            return terms.every((term) => text?.includes(term) || getFoldedTitle(row).includes(term));
         });
     }
 
     async function search(query, { limit = LIMITS.searchResults, signal, onProgress, titlesOnly } = {}) {
         const terms = parseQuery(query);
         if (terms.length === 0) return { more: false, results: [] };
-        const { titleMatches, otherRows } = partitionByTitle(listNewestRows(), terms, limit);
+        const columns = getColumns();
+        const titleMasks = terms.map(columns.createTitleMask);
+        const titleMatches = new Set(columns.selectRows(titleMasks, limit + 1));
         const textMatches = [];
-        const isPastLimit = () => titleMatches.length + textMatches.length > limit;
+        const isPastLimit = () => titleMatches.size + textMatches.length > limit;
 
         // The gate is checked again because a lock may have returned while notes were being read.
         const getResults = () =>
             [
-                ...titleMatches.map(({ id }) => ({ id, inTitle: true })),
+                ...[...titleMatches].map(({ id }) => ({ id, inTitle: true })),
                 ...textMatches.filter(gate.isOpen).map(({ id }) => ({ id, inTitle: false })),
             ].slice(0, limit);
 
         if (!titlesOnly && !isPastLimit()) {
-            if (titleMatches.length > 0) onProgress?.(getResults());
-            for (const batch of splitIntoBatches(await findCandidates(otherRows, terms))) {
+            if (titleMatches.size > 0) onProgress?.(getResults());
+            for (const batch of splitIntoBatches(await findCandidates(columns, terms, titleMasks))) {
                 if (signal?.aborted) break;
-                const matches = await findTextMatches(batch, terms);
+                const candidates = batch.filter((row) => !titleMatches.has(row));
+                const matches = await findTextMatches(candidates, terms);
                 textMatches.push(...matches);
                 if (isPastLimit()) break;
                 if (matches.length > 0) onProgress?.(getResults());
@@ -106,7 +92,7 @@ export function createSearch({ store, tree, textCache }, gate) {
         search,
         async warmSearch() {
             const loading = store.signatures().load();
-            listNewestRows().forEach(getFoldedTitle);
+            getColumns();
             await loading;
         },
     };

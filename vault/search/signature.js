@@ -30,13 +30,13 @@ function forEachRun(folded, visit) {
     }
 }
 
-const shiftFor = (bits) => Math.clz32(bits.length) - 2;
+const getHashShift = (byteLength) => Math.clz32(byteLength) - 2;
 
 export function signatureOf(text) {
     const folded = fold(text);
-    const wanted = 2 ** Math.ceil(Math.log2(folded.length / CHARACTERS_PER_BYTE + SMALLEST_SIZE));
-    const bits = new Uint8Array(Math.min(LARGEST_SIZE, wanted));
-    const shift = shiftFor(bits);
+    const byteLength = 2 ** Math.ceil(Math.log2(folded.length / CHARACTERS_PER_BYTE + SMALLEST_SIZE));
+    const bits = new Uint8Array(Math.min(LARGEST_SIZE, byteLength));
+    const shift = getHashShift(bits.length);
     const byteShift = shift + 3;
     forEachRun(folded, (one, two, three, four) => {
         bits[one >>> byteShift] |= 1 << ((one >>> shift) & 7);
@@ -54,11 +54,12 @@ export function probesFor(term) {
     return Int32Array.from(new Set(byLength.flat()));
 }
 
-export function mayContain(bits, probes) {
-    const shift = shiftFor(bits);
-    for (let at = 0; at < probes.length; at++) {
-        const place = probes[at] >>> shift;
-        if ((bits[place >>> 3] & (1 << (place & 7))) === 0) return false;
+// Tests the signature that occupies `length` bytes of `bytes` from `offset`.
+export function mayContain(bytes, probes, offset = 0, length = bytes.length) {
+    const shift = getHashShift(length);
+    for (let index = 0; index < probes.length; index++) {
+        const bitIndex = probes[index] >>> shift;
+        if ((bytes[offset + (bitIndex >>> 3)] & (1 << (bitIndex & 7))) === 0) return false;
     }
     return true;
 }

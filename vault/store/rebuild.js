@@ -35,7 +35,7 @@ async function rebuild(shelf, sealer) {
     catalog.lastCommit = Math.max(0, ...logNames.map((name) => Number(name.split('/')[1])));
     catalog.foldedThrough = catalog.lastCommit;
     catalog.apply({ rows });
-    await signatures.pack(made);
+    await signatures.writeToPacks(made);
     await catalog.fold();
     await shelf.remove(logNames);
     return { catalog, signatures };

@@ -85,7 +85,7 @@ export async function openStore({ storage, windows }, vaultId, sealer) {
         const { entries, logEntry, signatures, written } = await change.prepare(index.signatures);
         await writing(() => shelf.set(entries));
         const changes = index.catalog.apply(logEntry);
-        index.signatures.committed(signatures);
+        index.signatures.addCommitted(signatures);
         for (const { record } of written) damaged.delete(record.id);
         if (written.length > 0) {
             lastWritten = new Map(written.slice(-MOST_REMEMBERED).map((each) => [each.record.id, each]));
