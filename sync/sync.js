@@ -107,7 +107,9 @@ export function createSync({ vault, client, network }) {
         if (failures === 0 && rounds.hasWork()) waker.abort();
     }
 
+    // The first request after a reconnect can still fail, so the backoff restarts.
     function onNetworkChange() {
+        failures = 0;
         set({ state: network.isOnline() ? 'syncing' : 'offline', error: null });
         waker.abort();
     }
