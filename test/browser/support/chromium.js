@@ -13,10 +13,11 @@ if (!executablePath) {
 }
 
 const DISABLED_FEATURES = [
-    // Each browser context would otherwise start a renderer for the address bar, which costs more than the app.
+    // Each browser context would otherwise start two more renderers, which cost more CPU time than the app.
     'WebUIOmniboxPopup',
     'WebUIOmniboxAimPopup',
     'WebUIOmniboxFullPopup',
+    'SpareRendererForSitePerProcess',
     // This --disable-features replaces Playwright's own, so its entries are repeated.
     'AimEnabled',
     'AvoidUnnecessaryBeforeUnloadCheckSync',
