@@ -1,44 +1,52 @@
-// A search that ends within this time is drawn once. A longer one shows what it has found so far.
-const PATIENCE_MS = 30;
+// Partial results are published at once when they fill a screen, and otherwise after a short delay, so that a
+// fast search renders only once.
+const SCREEN_RESULT_COUNT = 12;
+const PARTIAL_DELAY_MS = 20;
 
 // Searches now and again after each change to the vault, until the function that it returns is called.
-// A change never cuts a search short, so results still come while a long sync is writing.
+// A change never aborts a search, so results still arrive while a long sync is writing.
 export function followSearch(vault, query, options, onFound) {
-    const stopper = new AbortController();
-    const { signal } = stopper;
-    const publish = (found) => !signal.aborted && onFound({ query, ...found });
+    const controller = new AbortController();
+    const { signal } = controller;
     let searchedVersion = null;
-    let running = false;
-    let soFar, timer;
+    let isRunning = false;
+    let partialResults = [];
+    let timer = null;
+
+    function publishState(state) {
+        clearTimeout(timer);
+        timer = null;
+        if (!signal.aborted) onFound({ query, ...state });
+    }
+
+    const publishPartialResults = () => publishState({ results: partialResults, done: false });
 
     function onProgress(results) {
-        soFar = results;
-        timer ??= setTimeout(() => {
-            timer = null;
-            publish({ results: soFar, done: false });
-        }, PATIENCE_MS);
+        if (partialResults.length >= SCREEN_RESULT_COUNT) return;
+        partialResults = results;
+        if (results.length >= SCREEN_RESULT_COUNT) publishPartialResults();
+        else timer ??= setTimeout(publishPartialResults, PARTIAL_DELAY_MS);
     }
 
-    async function catchUp() {
-        if (running) return;
-        running = true;
+    async function searchLatestVersion() {
+        if (isRunning) return;
+        isRunning = true;
         while (!signal.aborted && searchedVersion !== vault.version()) {
-            // Partial results of a later round would make a finished list flicker.
-            const progress = searchedVersion === null && { onProgress };
+            // Partial results of a repeated search would make a finished list flicker.
+            const progressOptions = searchedVersion === null && { onProgress };
             searchedVersion = vault.version();
-            const found = await vault
-                .search(query, { ...options, signal, ...progress })
+            const outcome = await vault
+                .search(query, { ...options, signal, ...progressOptions })
                 .catch((error) => ({ results: [], error }));
-            clearTimeout(timer);
-            publish({ ...found, done: true });
+            publishState({ ...outcome, done: true });
         }
-        running = false;
+        isRunning = false;
     }
 
-    const unsubscribe = vault.subscribe(catchUp);
-    catchUp();
+    const unsubscribe = vault.subscribe(searchLatestVersion);
+    searchLatestVersion();
     return () => {
-        stopper.abort();
+        controller.abort();
         unsubscribe();
     };
 }

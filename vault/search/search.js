@@ -4,7 +4,7 @@ import { createRowColumns, getFoldedTitle } from './row_columns.js';
 
 // The first batch is small, so that the first screen of results shows early.
 const FIRST_BATCH_LENGTH = 16;
-const MAX_BATCH_LENGTH = 256;
+const MAX_BATCH_LENGTH = 64;
 const MAX_BATCH_CHARACTERS = 2_000_000;
 
 function* splitIntoBatches(rows) {
@@ -16,7 +16,7 @@ function* splitIntoBatches(rows) {
         characterCount += row.size;
         if (batch.length < maxLength && characterCount < MAX_BATCH_CHARACTERS) continue;
         yield batch;
-        maxLength = Math.min(maxLength * 4, MAX_BATCH_LENGTH);
+        maxLength = Math.min(maxLength * 2, MAX_BATCH_LENGTH);
         batch = [];
         characterCount = 0;
     }
