@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { WORKER_COUNT } from './scripts/processes.js';
 import { launchOptions } from './test/browser/support/chromium.js';
 
 export default defineConfig({
@@ -6,7 +7,7 @@ export default defineConfig({
     testMatch: '*.spec.js',
     globalSetup: './test/browser/support/start_services.js',
     fullyParallel: true,
-    workers: 2,
+    workers: WORKER_COUNT,
     forbidOnly: Boolean(process.env.CI),
     // Generous, because they only bound a failure: a slow machine must not cause one.
     timeout: 120_000,

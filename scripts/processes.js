@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
+export const WORKER_COUNT = Math.min(availableParallelism(), 4);
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 // Tools start through Node and without a shell, so that the scripts work the same on Windows.
