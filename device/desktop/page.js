@@ -1,3 +1,5 @@
+// Installs the loader for import(). A named import from 'expo' is evaluated only on first use.
+import 'expo';
 import './page.css';
 import { setDynamicLoadingEnabled } from '@react-native-vector-icons/common';
 
