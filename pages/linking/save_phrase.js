@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import Button from '../../components/button.js';
 import Card from '../../components/card.js';
-import SettingRow from '../../components/setting_row.js';
-import Switch from '../../components/switch.js';
+import SwitchRow from '../../components/switch_row.js';
 import { useDialogs } from '../../components/use_dialogs.js';
 import { useGo } from '../../components/use_go.js';
 import Intro from './intro.js';
@@ -32,9 +31,7 @@ export default function SavePhrase({ onSaved }) {
                     <>
                         <PhraseCard phrase={phrase} />
                         <Card>
-                            <SettingRow label={SAVED}>
-                                <Switch label={SAVED} value={isSaved} onValueChange={setSaved} />
-                            </SettingRow>
+                            <SwitchRow label={SAVED} value={isSaved} onValueChange={setSaved} />
                         </Card>
                         <Button label="Done" disabled={!isSaved} onPress={() => dialogs.attempt(finish)} />
                     </>

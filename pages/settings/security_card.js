@@ -1,7 +1,7 @@
 import { useSession, useSettings, useStore, useVaultValue } from '../../components/app_context.js';
 import Card from '../../components/card.js';
 import SettingRow from '../../components/setting_row.js';
-import Switch from '../../components/switch.js';
+import SwitchRow from '../../components/switch_row.js';
 import { useDialogs } from '../../components/use_dialogs.js';
 import { usePasscode } from '../lock/use_passcode.js';
 
@@ -32,18 +32,15 @@ export default function SecurityCard() {
 
     return (
         <Card title="Security">
-            <SettingRow label="App lock">
-                <Switch label="App lock" value={appLock} onValueChange={attempting(setAppLock)} />
-            </SettingRow>
+            <SwitchRow label="App lock" value={appLock} onValueChange={attempting(setAppLock)} />
             {hasBiometrics && (
-                <SettingRow label={BIOMETRICS} detail={!appLock && 'Turn on app lock first'}>
-                    <Switch
-                        label={BIOMETRICS}
-                        value={biometric}
-                        disabled={!appLock}
-                        onValueChange={attempting(setBiometric)}
-                    />
-                </SettingRow>
+                <SwitchRow
+                    label={BIOMETRICS}
+                    detail={!appLock && 'Turn on app lock first'}
+                    value={biometric}
+                    disabled={!appLock}
+                    onValueChange={attempting(setBiometric)}
+                />
             )}
             {isSet ? (
                 <SettingRow

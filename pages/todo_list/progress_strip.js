@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useVaultValue } from '../../components/app_context.js';
 import Icon from '../../components/icon.js';
@@ -20,12 +20,17 @@ export default function ProgressStrip({ listId }) {
             <Text kind="title" aria-live="polite" style={styles.count}>
                 {`${doneCount} of ${count} done`}
             </Text>
-            <View style={styles.toggle}>
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={() => setHidden(!isHidden)}
+                style={styles.toggle}
+            >
                 <Text kind="small" aria-hidden>
                     Hide done
                 </Text>
                 <Switch label="Hide done" value={isHidden} onValueChange={setHidden} />
-            </View>
+            </Pressable>
             <View style={styles.track}>
                 <Animated.View style={[GROW, { width: `${(100 * doneCount) / count}%` }]}>
                     <View style={styles.bar} />
