@@ -14,11 +14,11 @@ const SHOWN_MS = 8000;
 
 const subscribeToNothing = () => () => {};
 
-// On one pane the toast clears the tab bar and the + button, or an open page's bottom toolbar.
+// The toast clears an open page's bottom toolbar or button and, on one pane, the tab bar and the + button.
 // `go` is null outside an open vault.
 function getBottomOffset(paneCount, go) {
-    if (paneCount > 1) return 24;
-    return go?.getState().open.length === 0 ? 160 : 64;
+    const isTabBarVisible = paneCount === 1 && go?.getState().open.length === 0;
+    return isTabBarVisible ? 160 : 72;
 }
 
 export default function Toast({ message, undo, onClose }) {
