@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../../theme/use_theme.js';
 import { useDismiss } from '../use_dismiss.js';
+import { useHistoryDismiss } from '../use_history_dismiss.js';
 
 const RIGHT_MOUSE_BUTTON = 2;
 
@@ -9,6 +10,7 @@ const RIGHT_MOUSE_BUTTON = 2;
 export default function Backdrop({ onDismiss, clear, firm }) {
     const { colors } = useTheme();
     useDismiss(() => onDismiss?.());
+    useHistoryDismiss(onDismiss);
 
     function handlePress() {
         if (!firm) onDismiss?.();

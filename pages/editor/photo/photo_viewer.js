@@ -7,6 +7,7 @@ import Header from '../../../components/header.js';
 import IconButton from '../../../components/icon_button.js';
 import { useDialogs } from '../../../components/use_dialogs.js';
 import { useDismiss } from '../../../components/use_dismiss.js';
+import { useHistoryDismiss } from '../../../components/use_history_dismiss.js';
 import { useStyles } from '../../../theme/use_styles.js';
 import { PHOTO_PLACEHOLDERS } from './placeholders.js';
 import { usePhoto } from './use_photo.js';
@@ -26,6 +27,7 @@ export default function PhotoViewer({ id, onClose }) {
     const photo = usePhoto(id);
     const { status } = photo;
     useDismiss(onClose);
+    useHistoryDismiss(onClose);
 
     // The photo was deleted, or its note has locked.
     useEffect(() => {
